@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface AppLifecycle {
+  /** Calls `listener` each time the app returns to the foreground. */
+  onForeground(listener: () => void): Unsubscribe;
+}
