@@ -1,0 +1,34 @@
+import type { Race, Segment } from '../schemas/race';
+import { getMeasuredDurations } from './comparableDurations';
+import { isEligibleRace, listEarlierEligibleRaces } from './eligibleRaces';
+import { getSegmentBests } from './personalBests';
+
+export interface SplitRow {
+  segment: Segment;
+  /** The race clock at the end of the segment. Null from the first untimed segment on. */
+  clockSec: number | null;
+  /** The difference to the best of that segment in earlier races; negative when faster. */
+  bestDeltaSec: number | null;
+  isSegmentBest: boolean;
+}
+
+/** Returns one row per segment of `race`, and none for an "Only total" race. */
+export function buildSplitRows(races: readonly Race[], race: Race): SplitRow[] {
+  const bestsSec = getSegmentBests(listEarlierEligibleRaces(races, race), race);
+  const durationsSec = getMeasuredDurations(race);
+  let clockSec: number | null = 0;
+
+  return race.segments.map(segment => {
+    const durationSec = durationsSec[segment.index] ?? null;
+    const bestSec = bestsSec[segment.index] ?? null;
+    const bestDeltaSec = durationSec === null || bestSec === null ? null : durationSec - bestSec;
+    clockSec =
+      clockSec === null || segment.durationSec === null ? null : clockSec + segment.durationSec;
+    return {
+      segment,
+      clockSec,
+      bestDeltaSec,
+      isSegmentBest: isEligibleRace(race) && bestDeltaSec !== null && Math.round(bestDeltaSec) < 0,
+    };
+  });
+}
