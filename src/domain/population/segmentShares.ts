@@ -1,0 +1,50 @@
+import { sum } from 'es-toolkit/math';
+
+import { COURSE, listSegmentIndexes } from '../course/course';
+import { getItem } from '../getItem';
+import { roundToTotal } from '../pacing/roundToTotal';
+import { BUNDLED_MODEL } from './bundledModel';
+import { interpolate } from './interpolate';
+import type { Category, FinishTimeBin, PopulationModel } from './populationModel';
+
+export interface FinishTimeQuery extends Category {
+  totalSec: number;
+  /** Defaults to the bundled model. The backtest passes one fitted without its test events. */
+  model?: PopulationModel;
+}
+
+function interpolateBins(
+  { division, sex, totalSec, model = BUNDLED_MODEL }: FinishTimeQuery,
+  getValue: (bin: FinishTimeBin) => number,
+): number {
+  const { bins } = model[division][sex];
+  const binTotalsSec = bins.map(bin => bin.medianTotalSec);
+  return interpolate(binTotalsSec, bins.map(getValue), totalSec);
+}
+
+/** Returns the share of each segment among finishers near `totalSec`. The 24 shares sum to 1. */
+export function getSegmentShares(query: FinishTimeQuery): number[] {
+  const medianShares = COURSE.map(({ index }) =>
+    interpolateBins(query, bin => getItem(bin.medianShares, index)),
+  );
+  const shareSum = sum(medianShares);
+  return medianShares.map(share => share / shareSum);
+}
+
+/** Returns the seconds that finishers near `totalSec` take for each segment. */
+export function getTypicalDurations(query: FinishTimeQuery): number[] {
+  return getSegmentShares(query).map(share => share * query.totalSec);
+}
+
+export function getTypicalRunFatigue(query: FinishTimeQuery): number {
+  return interpolateBins(query, bin => bin.runFatigueMedian);
+}
+
+/** Splits `transitionTotalSec` into whole seconds by round. Round 8 gets 0, as in official results. */
+export function spreadTransitionTotal(
+  query: FinishTimeQuery & { transitionTotalSec: number },
+): number[] {
+  const shares = getSegmentShares(query);
+  const transitionShares = listSegmentIndexes('transition').map(index => getItem(shares, index));
+  return roundToTotal(transitionShares, query.transitionTotalSec);
+}

@@ -1,0 +1,35 @@
+import type { CohortQuery } from '../population/cohorts';
+import { getFinishDistribution } from '../population/finishTimes';
+import type { Prediction } from '../schemas/prediction';
+import { estimatePersonalCenter, type PreviousRace } from './personalCenter';
+
+const POPULATION_HALF_WIDTH = 0.12;
+const MIN_HALF_WIDTH = 0.03;
+
+export type FinishPrediction = Omit<Prediction, 'id' | 'createdAt' | 'verdict'>;
+
+interface PredictionQuery extends CohortQuery {
+  /** The athlete's complete competitions in the division, in any order. */
+  previousRaces: readonly PreviousRace[];
+}
+
+/** Returns half the width of the range, as a fraction of the predicted time. */
+export function getRangeHalfWidth(raceCount: number): number {
+  return Math.max(MIN_HALF_WIDTH, POPULATION_HALF_WIDTH / Math.sqrt(1 + raceCount));
+}
+
+export function predictFinishTime({ previousRaces, ...query }: PredictionQuery): FinishPrediction {
+  const raceCount = previousRaces.length;
+  const cohortMedianSec = getFinishDistribution(query).p50Sec;
+  const p50Sec = Math.round(
+    raceCount === 0 ? cohortMedianSec : estimatePersonalCenter(previousRaces, cohortMedianSec),
+  );
+  const halfWidth = getRangeHalfWidth(raceCount);
+  return {
+    p10Sec: Math.round(p50Sec * (1 - halfWidth)),
+    p50Sec,
+    p90Sec: Math.round(p50Sec * (1 + halfWidth)),
+    basis: raceCount === 0 ? 'population' : 'personal',
+    raceCount,
+  };
+}
