@@ -1,0 +1,7 @@
+import type { Cue } from '../domain/timer/timerState';
+
+export type HapticPattern = Cue['type'] | 'countdown';
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}
