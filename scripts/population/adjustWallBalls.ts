@@ -1,8 +1,8 @@
-import { partition } from 'es-toolkit/array';
+import { groupBy, partition } from 'es-toolkit/array';
 import { quantileRankSorted, quantileSorted } from 'simple-statistics';
 
 import { getStationSegmentIndex } from '../../src/domain/course/course';
-import type { RaceResult } from './readDataFiles';
+import { getCategoryName, type RaceResult } from './readDataFiles';
 
 /** Women outside Pro did 75 wall balls before this season, and 100 since. */
 const RULE_CHANGE_SEASON = 7;
@@ -22,11 +22,10 @@ function sortWallBallTimes(results: readonly RaceResult[]): number[] {
 }
 
 /**
- * Returns `results`, all of one category, as if raced under the current rule. An old time becomes
- * the time of the same rank under the current rule, and the total grows by the difference. With no
- * result under the current rule (relay), the time grows by the ratio of the reps.
+ * An old time becomes the time of the same rank under the current rule, and the total grows by the
+ * difference. With no result under the current rule (relay), the time grows by the ratio of the reps.
  */
-export function adjustWallBalls(results: readonly RaceResult[]): RaceResult[] {
+function adjustCategory(results: readonly RaceResult[]): RaceResult[] {
   const [oldResults, currentResults] = partition(results, hasOldWallBallRule);
   const oldTimesSec = sortWallBallTimes(oldResults);
   const currentTimesSec = sortWallBallTimes(currentResults);
@@ -44,4 +43,9 @@ export function adjustWallBalls(results: readonly RaceResult[]): RaceResult[] {
     };
   });
   return [...adjustedResults, ...currentResults];
+}
+
+/** Returns `results` as if all were raced under the current rule. */
+export function adjustWallBalls(results: readonly RaceResult[]): RaceResult[] {
+  return Object.values(groupBy(results, getCategoryName)).flatMap(adjustCategory);
 }

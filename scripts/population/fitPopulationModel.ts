@@ -13,7 +13,6 @@ import {
   type PopulationModel,
 } from '../../src/domain/population/populationModel';
 import { getRunFatigue } from '../../src/domain/population/runFatigue';
-import { adjustWallBalls } from './adjustWallBalls';
 import type { RaceResult } from './readDataFiles';
 
 /** No bin or cohort is smaller, so that no figure describes only a few athletes. */
@@ -123,28 +122,21 @@ function fitCategory(ownResults: RaceResult[], divisionResults: RaceResult[]): C
 }
 
 function fitDivision(results: readonly RaceResult[], division: Division) {
-  const {
-    male = [],
-    female = [],
-    mixed = [],
-  } = groupBy(
-    results.filter(result => result.division === division),
-    result => result.sex,
-  );
-  const adjustedFemale = adjustWallBalls(female);
-  const divisionResults = [...male, ...adjustedFemale, ...mixed];
+  const divisionResults = results.filter(result => result.division === division);
   if (divisionResults.length < MIN_RESULT_COUNT) {
     throw new Error(
       `Division ${division} has ${divisionResults.length} results; at least ${MIN_RESULT_COUNT} are required`,
     );
   }
+  const { male = [], female = [], mixed = [] } = groupBy(divisionResults, result => result.sex);
   return {
     male: fitCategory(male, divisionResults),
-    female: fitCategory(adjustedFemale, divisionResults),
+    female: fitCategory(female, divisionResults),
     mixed: fitCategory(mixed, divisionResults),
   };
 }
 
+/** Expects `results` under one set of rules; see `adjustWallBalls`. */
 export function fitPopulationModel(results: readonly RaceResult[]): PopulationModel {
   return {
     open: fitDivision(results, 'open'),

@@ -57,6 +57,10 @@ function readCsvRows<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
   });
 }
 
+export function getCategoryName({ division, sex }: Category): string {
+  return `${division} ${sex}`;
+}
+
 /** Returns the command's first argument, or exits with a usage message. */
 export function getDataDirectory(npmScript: string): string {
   const dataDirectory = process.argv[2];

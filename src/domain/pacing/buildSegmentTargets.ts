@@ -1,19 +1,18 @@
-import { COURSE, getSegmentIndex, ROUND_COUNT, sumByKind } from '../course/course';
+import { LAST_TRANSITION_INDEX } from '../analysis/comparableDurations';
+import { COURSE, ROUND_COUNT, sumByKind } from '../course/course';
 import { getItem } from '../getItem';
-import type { Category, PopulationModel } from '../population/populationModel';
+import type { ModelQuery } from '../population/populationModel';
 import { getTypicalDurations, getTypicalRunFatigue } from '../population/segmentShares';
 import { roundToTotal } from './roundToTotal';
 
 /** Official results time no transition in round 8, so the population has no figure for it. */
 const LAST_TRANSITION_SEC = 20;
 const LAST_ROUND_INDEX = ROUND_COUNT - 1;
-const LAST_TRANSITION_INDEX = getSegmentIndex(LAST_ROUND_INDEX, 'transition');
 
-interface PacingQuery extends Category {
+interface PacingQuery extends ModelQuery {
   targetSec: number;
   /** By round: scales each station to the athlete's own splits. See `getStationFactors`. */
   stationFactors?: readonly number[];
-  model?: PopulationModel;
 }
 
 /** Returns the share of the run total on a linear ramp whose last-4 ÷ first-4 ratio is `runFatigue`. */

@@ -1,5 +1,13 @@
 import generatedModel from './population.generated.json';
-import type { PopulationModel } from './populationModel';
+import type { CategoryStatistics, ModelQuery, PopulationModel } from './populationModel';
 
 /** Written by `npm run population`; see docs/population-model.md. */
 export const BUNDLED_MODEL: PopulationModel = generatedModel;
+
+export function getCategoryStatistics({
+  division,
+  sex,
+  model = BUNDLED_MODEL,
+}: ModelQuery): CategoryStatistics {
+  return model[division][sex];
+}

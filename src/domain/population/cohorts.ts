@@ -1,10 +1,10 @@
 import type { Division } from '../course/division';
-import { BUNDLED_MODEL } from './bundledModel';
-import type { Category } from './populationModel';
+import { getCategoryStatistics } from './bundledModel';
+import type { Category, Cohort, ModelQuery } from './populationModel';
 
 export const ALL_AGES = 'all';
 
-export interface CohortQuery extends Category {
+export interface CohortQuery extends ModelQuery {
   ageYears: number;
 }
 
@@ -49,9 +49,9 @@ export function selectCohort<Candidate extends { ageGroup: string }>(
   );
 }
 
-/** Returns the narrowest bundled cohort that holds the athlete. */
-export function getBundledCohort(query: CohortQuery) {
-  const cohort = selectCohort(BUNDLED_MODEL[query.division][query.sex].cohorts, query);
+/** Returns the narrowest cohort that holds the athlete. */
+export function getCohort(query: CohortQuery): Cohort {
+  const cohort = selectCohort(getCategoryStatistics(query).cohorts, query);
   if (!cohort) {
     throw new Error(
       `The population model has no "${ALL_AGES}" cohort for ${query.division}/${query.sex}`,
@@ -70,6 +70,6 @@ export function summarizeCohort(
     ageGroup,
     resultCount,
     isFallback: ageGroup !== getAgeGroup(division, ageYears),
-    isPooled: BUNDLED_MODEL[division][sex].isPooled,
+    isPooled: getCategoryStatistics({ division, sex }).isPooled,
   };
 }

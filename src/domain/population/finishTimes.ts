@@ -1,4 +1,4 @@
-import { getBundledCohort, summarizeCohort, type CohortQuery, type CohortSummary } from './cohorts';
+import { getCohort, summarizeCohort, type CohortQuery, type CohortSummary } from './cohorts';
 import { interpolate } from './interpolate';
 import { FINISH_PERCENTILES } from './populationModel';
 
@@ -12,7 +12,7 @@ export interface FinishDistribution {
 }
 
 export function getFinishDistribution(query: CohortQuery): FinishDistribution {
-  const cohort = getBundledCohort(query);
+  const cohort = getCohort(query);
   const getQuantileSec = (percentile: number) =>
     interpolate(FINISH_PERCENTILES, cohort.finishQuantilesSec, percentile);
   return {
@@ -30,7 +30,7 @@ export function getFinishPercentile(query: CohortQuery & { totalSec: number }): 
   cohort: CohortSummary;
   fasterThanPercent: number;
 } {
-  const cohort = getBundledCohort(query);
+  const cohort = getCohort(query);
   const percentile = interpolate(cohort.finishQuantilesSec, FINISH_PERCENTILES, query.totalSec);
   return {
     cohort: summarizeCohort(cohort, query),

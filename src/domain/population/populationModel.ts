@@ -41,3 +41,8 @@ export interface Category {
   division: Division;
   sex: CohortSex;
 }
+
+export interface ModelQuery extends Category {
+  /** Defaults to the bundled model. Scripts pass one that they have just fitted. */
+  model?: PopulationModel;
+}

@@ -3,23 +3,18 @@ import { sum } from 'es-toolkit/math';
 import { COURSE, listSegmentIndexes } from '../course/course';
 import { getItem } from '../getItem';
 import { roundToTotal } from '../pacing/roundToTotal';
-import { BUNDLED_MODEL } from './bundledModel';
+import { getCategoryStatistics } from './bundledModel';
 import { interpolate } from './interpolate';
-import type { Category, FinishTimeBin, PopulationModel } from './populationModel';
+import type { FinishTimeBin, ModelQuery } from './populationModel';
 
-export interface FinishTimeQuery extends Category {
+export interface FinishTimeQuery extends ModelQuery {
   totalSec: number;
-  /** Defaults to the bundled model. The backtest passes one fitted without its test events. */
-  model?: PopulationModel;
 }
 
-function interpolateBins(
-  { division, sex, totalSec, model = BUNDLED_MODEL }: FinishTimeQuery,
-  getValue: (bin: FinishTimeBin) => number,
-): number {
-  const { bins } = model[division][sex];
+function interpolateBins(query: FinishTimeQuery, getValue: (bin: FinishTimeBin) => number): number {
+  const { bins } = getCategoryStatistics(query);
   const binTotalsSec = bins.map(bin => bin.medianTotalSec);
-  return interpolate(binTotalsSec, bins.map(getValue), totalSec);
+  return interpolate(binTotalsSec, bins.map(getValue), query.totalSec);
 }
 
 /** Returns the share of each segment among finishers near `totalSec`. The 24 shares sum to 1. */

@@ -1,11 +1,62 @@
-import type { LocalDate } from '../time/localDate';
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+
+import { countDaysBetween, parseLocalDate, type LocalDate } from '../time/localDate';
+
+/** A race this much older than the latest one has half its weight. */
+const HALF_LIFE_DAYS = 90;
+/** The fitted data spans 20 months and says nothing about a best time older than that. */
+const BEST_TIME_WINDOW_DAYS = 600;
 
 export interface PreviousRace {
   date: LocalDate;
   totalSec: number;
 }
 
-export function estimatePersonalCenter(races: readonly PreviousRace[], cohortMedianSec: number) {
-  const latestSec = [...races].sort((a, b) => a.date.localeCompare(b.date)).at(-1)?.totalSec;
-  return 0.97 * (latestSec ?? cohortMedianSec) ** 0.85 * cohortMedianSec ** 0.15;
+/** Times are natural logarithms of seconds, so that differences are relative changes. */
+export interface RaceHistory {
+  raceCount: number;
+  /** Weighted by recency. */
+  meanLogTime: number;
+  bestLogTime: number;
+}
+
+/** Fitted by `npm run population`; see docs/population-model.md. */
+export interface PredictorCoefficients {
+  /** How far the center moves from the mean to the best time: a bad day says less than a good one. */
+  bestWeight: number;
+  /** The log change from the first race to the second, at the cohort median. */
+  improvement: number;
+  /** How far a single race is pulled toward the cohort median. */
+  shrinkage: number;
+}
+
+export function summarizeRaceHistory(races: readonly PreviousRace[]): RaceHistory {
+  const latestRace = maxBy(races, race => parseLocalDate(race.date).getTime());
+  if (!latestRace) {
+    throw new RangeError('races must hold at least one race');
+  }
+  const samples = races.map(({ date, totalSec }) => {
+    const ageDays = countDaysBetween(date, latestRace.date);
+    return { ageDays, weight: 0.5 ** (ageDays / HALF_LIFE_DAYS), logTime: Math.log(totalSec) };
+  });
+  const recentSamples = samples.filter(sample => sample.ageDays <= BEST_TIME_WINDOW_DAYS);
+  return {
+    raceCount: races.length,
+    meanLogTime:
+      sumBy(samples, sample => sample.weight * sample.logTime) /
+      sumBy(samples, sample => sample.weight),
+    bestLogTime: Math.min(...recentSamples.map(sample => sample.logTime)),
+  };
+}
+
+/** Returns the median next finish time. Improvement and shrinkage both fade as 1 ÷ race count. */
+export function estimatePersonalCenterSec(
+  { raceCount, meanLogTime, bestLogTime }: RaceHistory,
+  cohortMedianSec: number,
+  { bestWeight, improvement, shrinkage }: PredictorCoefficients,
+): number {
+  const formLogTime = meanLogTime + bestWeight * (bestLogTime - meanLogTime);
+  const newcomerShift = improvement + shrinkage * (Math.log(cohortMedianSec) - meanLogTime);
+  return Math.exp(formLogTime + newcomerShift / raceCount);
 }

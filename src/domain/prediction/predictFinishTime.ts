@@ -1,7 +1,13 @@
 import type { CohortQuery } from '../population/cohorts';
 import { getFinishDistribution } from '../population/finishTimes';
 import type { Prediction } from '../schemas/prediction';
-import { estimatePersonalCenter, type PreviousRace } from './personalCenter';
+import bundledCoefficients from './coefficients.generated.json';
+import {
+  estimatePersonalCenterSec,
+  summarizeRaceHistory,
+  type PredictorCoefficients,
+  type PreviousRace,
+} from './personalCenter';
 
 const POPULATION_HALF_WIDTH = 0.12;
 const MIN_HALF_WIDTH = 0.03;
@@ -11,6 +17,8 @@ export type FinishPrediction = Omit<Prediction, 'id' | 'createdAt' | 'verdict'>;
 interface PredictionQuery extends CohortQuery {
   /** The athlete's complete competitions in the division, in any order. */
   previousRaces: readonly PreviousRace[];
+  /** Defaults to the bundled fit. The backtest passes one made without its test athletes. */
+  coefficients?: PredictorCoefficients;
 }
 
 /** Returns half the width of the range, as a fraction of the predicted time. */
@@ -18,11 +26,21 @@ export function getRangeHalfWidth(raceCount: number): number {
   return Math.max(MIN_HALF_WIDTH, POPULATION_HALF_WIDTH / Math.sqrt(1 + raceCount));
 }
 
-export function predictFinishTime({ previousRaces, ...query }: PredictionQuery): FinishPrediction {
+export function predictFinishTime({
+  previousRaces,
+  coefficients = bundledCoefficients,
+  ...query
+}: PredictionQuery): FinishPrediction {
   const raceCount = previousRaces.length;
   const cohortMedianSec = getFinishDistribution(query).p50Sec;
   const p50Sec = Math.round(
-    raceCount === 0 ? cohortMedianSec : estimatePersonalCenter(previousRaces, cohortMedianSec),
+    raceCount === 0
+      ? cohortMedianSec
+      : estimatePersonalCenterSec(
+          summarizeRaceHistory(previousRaces),
+          cohortMedianSec,
+          coefficients,
+        ),
   );
   const halfWidth = getRangeHalfWidth(raceCount);
   return {

@@ -1,4 +1,5 @@
-import { getCohortSex } from '../course/division';
+import { listEligibleRaces, type RaceCategory } from '../analysis/eligibleRaces';
+import { getCohortSex, resolveTeamType } from '../course/division';
 import type { CohortQuery } from '../population/cohorts';
 import type { Profile } from '../schemas/profile';
 import type { Race } from '../schemas/race';
@@ -6,11 +7,9 @@ import { getAgeYears, type LocalDate } from '../time/localDate';
 import { predictFinishTime, type FinishPrediction } from './predictFinishTime';
 import { getVerdict, type Verdict } from './verdict';
 
-type RaceCategory = Pick<Profile, 'division' | 'teamType'>;
-
 interface ProfileQuery {
   profile: Profile;
-  /** Every stored race, newest first. */
+  /** Every stored race. Only complete competitions in the category count. */
   races: readonly Race[];
   today: LocalDate;
   /** False gives the population estimate whatever the races. Defaults to true. */
@@ -36,28 +35,17 @@ export function getProfileCohortQuery(
   };
 }
 
-/** Returns the complete competitions in the division and team type of `category`. */
-export function listPredictiveRaces(
-  profile: Profile,
-  races: readonly Race[],
-  category: RaceCategory = profile,
-): Race[] {
-  const cohortSex = getCohortSex({ ...category, sex: profile.sex });
-  return races.filter(
-    ({ complete, raceType, division, teamType }) =>
-      complete &&
-      raceType === 'competition' &&
-      division === category.division &&
-      getCohortSex({ division, teamType, sex: profile.sex }) === cohortSex,
-  );
-}
-
-export function predictForProfile(query: ProfileQuery): ProfilePrediction {
-  const { profile, races, today, isPersonal = true, category } = query;
+export function predictForProfile({
+  profile,
+  races,
+  today,
+  isPersonal = true,
+  category = profile,
+}: ProfileQuery): ProfilePrediction {
+  const teamType = resolveTeamType({ ...category, sex: profile.sex });
   const prediction = predictFinishTime({
     ...getProfileCohortQuery(profile, today, category),
-    // Oldest first, because array order decides between two races on one date.
-    previousRaces: isPersonal ? listPredictiveRaces(profile, races, category).reverse() : [],
+    previousRaces: isPersonal ? listEligibleRaces(races, { ...category, teamType }) : [],
   });
   const verdict = profile.targetSec === null ? null : getVerdict(profile.targetSec, prediction);
   return { ...prediction, verdict };
