@@ -1,7 +1,7 @@
-export interface LocationFix {
+import type { Coordinates } from './coordinates';
+
+export interface LocationFix extends Coordinates {
   timestampMs: number;
-  latitude: number;
-  longitude: number;
   /** The horizontal uncertainty radius. Null when unknown. */
   accuracyM: number | null;
   /** The receiver's Doppler speed. Null when unknown. */

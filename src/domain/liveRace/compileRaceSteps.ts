@@ -5,8 +5,7 @@ import { getItem } from '../getItem';
 import type { Step } from '../timer/program';
 import { COURSE_STEPS, STEPS_PER_ROUND, type CourseStep } from './courseSteps';
 
-export type StepText = Pick<Step, 'label' | 'detail' | 'cueText'>;
-type StepTiming = Omit<Step, keyof StepText>;
+export type StepTiming = Omit<Step, 'label' | 'detail' | 'cueText'>;
 
 interface RaceStepOptions {
   /** Null compiles a timer without targets. */

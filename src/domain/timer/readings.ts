@@ -138,3 +138,12 @@ export function getLastRunPaceSecPerKm(program: Program, state: TimerState): num
 export function getOverallTotals(state: TimerState): Totals {
   return state.splits.reduce((sum, split) => addTotals(sum, split.totals), state.currentTotals);
 }
+
+/**
+ * Returns a step's duration in whole seconds. Boundaries are truncated before they are subtracted,
+ * so the steps sum to the total exactly, and the step clock and the race clock tick together.
+ */
+export function getWholeStepSec(state: TimerState, stepIndex: number): number {
+  const endMs = state.splits[stepIndex]?.endElapsedMs ?? getElapsedMs(state);
+  return Math.floor(endMs / 1000) - Math.floor(getStepStartMs(state, stepIndex) / 1000);
+}

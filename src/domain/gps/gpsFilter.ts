@@ -1,0 +1,129 @@
+import { clamp, median } from 'es-toolkit/math';
+
+import { getDistanceM, interpolateCoordinates, type Coordinates } from './coordinates';
+import type { LocationFix } from './locationFix';
+import { appendInterval, getWindowPaceSecPerKm, type PaceWindow } from './paceWindow';
+
+// Summing the distances between 1 Hz positions with 5 m of noise overstates a run severalfold.
+// The filter integrates Doppler speed instead, and falls back to smoothed positions without it.
+
+const MAX_ACCURACY_M = 25;
+const MAX_RUNNING_SPEED_MPS = 10;
+const MIN_MOVING_SPEED_MPS = 0.8;
+const SPEED_SAMPLE_COUNT = 5;
+/** A speed further than this from the recent median is a spike. */
+const MAX_SPEED_DEVIATION_MPS = 0.75;
+const SMOOTHING_TIME_CONSTANT_SEC = 4;
+/** Position noise does not reach this displacement, so standing still adds no distance. */
+const MIN_DISPLACEMENT_M = 25;
+/** A longer interval between fixes is a gap: it adds distance but does not enter the pace. */
+const MAX_FIX_INTERVAL_SEC = 5;
+/** After this long without measured movement, earlier speeds say nothing about the present. */
+const MAX_IDLE_SEC = 30;
+/** After a longer gap, such as from a cached fix, the route is unknown and the filter restarts. */
+const MAX_GAP_SEC = 120;
+
+export interface GpsFilter {
+  lastFix: LocationFix;
+  smoothedPosition: Coordinates;
+  /** The smoothed position and the time up to which distance has been counted. */
+  anchor: { position: Coordinates; timestampMs: number };
+  recentSpeedsMps: readonly number[];
+  paceWindow: PaceWindow;
+}
+
+interface GpsUpdate {
+  filter: GpsFilter;
+  /** The distance since the previous update. */
+  distanceM: number;
+  paceSecPerKm: number | null;
+}
+
+function startFilter(fix: LocationFix): GpsUpdate {
+  const anchor = { position: fix, timestampMs: fix.timestampMs };
+  return {
+    filter: { lastFix: fix, smoothedPosition: fix, anchor, recentSpeedsMps: [], paceWindow: [] },
+    distanceM: 0,
+    paceSecPerKm: null,
+  };
+}
+
+function isPlausible(lastFix: LocationFix, fix: LocationFix, intervalSec: number): boolean {
+  const reachM = MAX_RUNNING_SPEED_MPS * intervalSec + MAX_ACCURACY_M;
+  return intervalSec > 0 && getDistanceM(lastFix, fix) <= reachM;
+}
+
+/** Returns the despiked speed, 0 when standing, or null when the receiver gives no usable one. */
+function getFilteredSpeedMps(recentSpeedsMps: readonly number[]): number | null {
+  const latestMps = recentSpeedsMps.at(-1);
+  if (latestMps === undefined) {
+    return null;
+  }
+  const medianMps = median(recentSpeedsMps);
+  if (medianMps < MIN_MOVING_SPEED_MPS) {
+    return 0;
+  }
+  const minimumMps = Math.max(medianMps - MAX_SPEED_DEVIATION_MPS, MIN_MOVING_SPEED_MPS);
+  return clamp(latestMps, minimumMps, medianMps + MAX_SPEED_DEVIATION_MPS);
+}
+
+/** Returns the movement since the anchor, or null while there is none to count. */
+function measureMovement(filter: GpsFilter, speedMps: number | null, intervalSec: number) {
+  if (speedMps !== null && speedMps > 0 && intervalSec <= MAX_IDLE_SEC) {
+    return { durationSec: intervalSec, distanceM: speedMps * intervalSec };
+  }
+  const distanceM = getDistanceM(filter.anchor.position, filter.smoothedPosition);
+  const durationSec = (filter.lastFix.timestampMs - filter.anchor.timestampMs) / 1000;
+  return distanceM >= MIN_DISPLACEMENT_M ? { durationSec, distanceM } : null;
+}
+
+function advanceFilter(previous: GpsFilter, fix: LocationFix, intervalSec: number): GpsUpdate {
+  const smoothing = 1 - Math.exp(-intervalSec / SMOOTHING_TIME_CONSTANT_SEC);
+  const isIdle = fix.timestampMs - previous.anchor.timestampMs > MAX_IDLE_SEC * 1000;
+  const filter: GpsFilter = {
+    lastFix: fix,
+    smoothedPosition: interpolateCoordinates(previous.smoothedPosition, fix, smoothing),
+    anchor: previous.anchor,
+    recentSpeedsMps:
+      fix.speedMps === null
+        ? []
+        : [...previous.recentSpeedsMps, fix.speedMps].slice(-SPEED_SAMPLE_COUNT),
+    paceWindow: isIdle ? [] : previous.paceWindow,
+  };
+
+  const speedMps = getFilteredSpeedMps(filter.recentSpeedsMps);
+  const movement = measureMovement(filter, speedMps, intervalSec);
+  if (movement !== null) {
+    filter.anchor = { position: filter.smoothedPosition, timestampMs: fix.timestampMs };
+    if (intervalSec <= MAX_FIX_INTERVAL_SEC && movement.durationSec <= MAX_IDLE_SEC) {
+      filter.paceWindow = appendInterval(filter.paceWindow, movement);
+    }
+  }
+  return {
+    filter,
+    distanceM: movement?.distanceM ?? 0,
+    paceSecPerKm: speedMps === 0 ? null : getWindowPaceSecPerKm(filter.paceWindow),
+  };
+}
+
+/** Returns null for a fix that is dropped. Time and memory per fix are constant. */
+export function filterFix(filter: GpsFilter | null, fix: LocationFix): GpsUpdate | null {
+  if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M) {
+    return null;
+  }
+  if (filter === null) {
+    return startFilter(fix);
+  }
+  const intervalSec = (fix.timestampMs - filter.lastFix.timestampMs) / 1000;
+  if (intervalSec < -MAX_FIX_INTERVAL_SEC || intervalSec > MAX_GAP_SEC) {
+    return startFilter(fix);
+  }
+  return isPlausible(filter.lastFix, fix, intervalSec)
+    ? advanceFilter(filter, fix, intervalSec)
+    : null;
+}
+
+/** Call at each step boundary, so that a run's pace does not include the step before it. */
+export function resetPace(filter: GpsFilter): GpsFilter {
+  return { ...filter, paceWindow: [] };
+}

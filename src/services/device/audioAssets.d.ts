@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** The asset id that Metro assigns. */
+  const assetId: number;
+  export default assetId;
+}
