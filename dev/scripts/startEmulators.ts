@@ -1,0 +1,64 @@
+import { spawn } from 'node:child_process';
+import { createWriteStream } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { context as createBuildContext } from 'esbuild';
+
+import { getBuildOptions } from '../../functions/buildOptions';
+import { EMULATOR_PROJECT_ID, type EmulatorAddress } from '../emulators/emulatorAddress';
+import { ROOT_DIRECTORY, writeEmulatorProject } from './writeEmulatorProject';
+
+const CLI_ARGUMENTS = [
+  'emulators:start',
+  '--only=auth,firestore,functions',
+  `--project=${EMULATOR_PROJECT_ID}`,
+];
+
+export interface Emulators {
+  /** Rejects when the emulators exit before they are ready. */
+  ready: Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Starts the Auth, Firestore and Functions emulators, and rebuilds the functions on each edit. */
+export async function startEmulators(address: EmulatorAddress): Promise<Emulators> {
+  const { directory, environment } = writeEmulatorProject(address);
+  const build = await createBuildContext(
+    getBuildOptions(
+      path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
+      path.join(directory, 'functions/dist/index.js'),
+    ),
+  );
+  await build.rebuild();
+  await build.watch();
+
+  const logPath = path.join(directory, 'emulators.log');
+  const log = createWriteStream(logPath);
+  const cli = spawn('firebase', CLI_ARGUMENTS, { cwd: directory, env: environment });
+  cli.stdout.pipe(log, { end: false });
+  cli.stderr.pipe(log, { end: false });
+  const closed = new Promise(resolve => cli.once('close', resolve));
+
+  const ready = new Promise<void>((resolve, reject) => {
+    createInterface(cli.stdout).on('line', line => {
+      if (line.includes('All emulators ready')) {
+        resolve();
+      }
+    });
+    cli.once('error', error => {
+      reject(new Error(`Cannot run the Firebase CLI (see README.md): ${error.message}`));
+    });
+    cli.once('close', exitCode => {
+      reject(new Error(`The Firebase emulators exited with code ${exitCode}: see ${logPath}`));
+    });
+  });
+
+  return {
+    ready,
+    async stop() {
+      cli.kill('SIGINT');
+      await Promise.all([closed, build.dispose()]);
+    },
+  };
+}

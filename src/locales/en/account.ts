@@ -1,0 +1,75 @@
+export const account = {
+  title: 'Account and backup',
+  signIn: 'Sign in with Apple',
+  appleAccount: 'Apple Account',
+  guest: {
+    title: 'Back up your races',
+    message:
+      'They’re saved only on this phone. Sign in to keep them safe and see them on any device.',
+  },
+  unavailable: {
+    title: 'Backup is unavailable',
+    message: 'Your races are saved on this phone. Export them now and then to keep a copy.',
+  },
+  backup: {
+    upToDate: 'Everything is backed up',
+    syncing: 'Backing up…',
+    offline: 'You’re offline',
+    failed: 'Couldn’t back up',
+    waiting: 'Waiting to back up',
+    lastToday: 'Last backup today at {{time}}',
+    lastOnDate: 'Last backup {{date}} at {{time}}',
+    never: 'No backup yet',
+    pending_one: '{{count}} change is saved on this phone and waiting.',
+    pending_other: '{{count}} changes are saved on this phone and waiting.',
+    willRetry: 'We’ll keep trying.',
+    unreadable_one: '{{count}} item in your backup can’t be opened. Updating Splitline may help.',
+    unreadable_other:
+      '{{count}} items in your backup can’t be opened. Updating Splitline may help.',
+    backUpNow: 'Back up now',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your races stay on this phone and in your backup. New changes won’t be backed up.',
+    pendingMessage_one:
+      '{{count}} change isn’t backed up yet. It stays on this phone until you sign in again.',
+    pendingMessage_other:
+      '{{count}} changes aren’t backed up yet. They stay on this phone until you sign in again.',
+  },
+  merge: {
+    title: 'Add your data to this account?',
+    message:
+      'The races and training on this phone came from a different account. If you continue, they’re copied to {{account}} and combined with what’s there.',
+    unnamedAccount: 'the account you just chose',
+    confirm: 'Add to this account',
+    decline: 'Stay signed out',
+  },
+  deletion: {
+    action: 'Delete all data',
+    title: 'Delete all data?',
+    guestMessage:
+      'This erases your races, plan and profile from this phone and your watch. It can’t be undone.',
+    signedOutMessage:
+      'This erases your races, plan and profile from this phone and your watch. Your backup stays: sign in first to delete it too.',
+    signedInMessage:
+      'This deletes your account and its backup, and erases your races, plan and profile from this phone and your watch. It can’t be undone. Apple will ask you to confirm.',
+    subscriptionNote: {
+      ios: 'A subscription keeps renewing until you cancel it in the App Store.',
+      android: 'A subscription keeps renewing until you cancel it in Google Play.',
+    },
+    confirm: 'Delete everything',
+    pendingTitle: 'Your account is waiting to be deleted',
+    pendingMessage:
+      'We’ll finish as soon as we can reach it. Everything on this phone is erased then, including anything you add now.',
+    retry: 'Try again now',
+  },
+  toasts: {
+    signedIn: 'You’re signed in. Backup is on.',
+    signInOffline: 'Can’t connect to sign in. Your data is safe on this phone.',
+    signInRefused: 'Couldn’t sign in. Your data is safe on this phone.',
+    expired: 'You’ve been signed out. Sign in again to keep backing up.',
+    accountDeleted: 'Your account was deleted on another device. Backup is off.',
+    actionFailed: 'That didn’t work. Please try again.',
+  },
+} as const;
