@@ -1,8 +1,5 @@
-import type { Draft } from '../domain/schemas/common';
-import { PACING_PLAN_ID, type PacingPlan } from '../domain/schemas/pacingPlan';
+import { PACING_PLAN_ID, type PacingPlanDraft } from '../domain/schemas/pacingPlan';
 import type { StoreContext } from './StoreContext';
-
-export type PacingPlanDraft = Omit<Draft<PacingPlan>, 'id' | 'sentToWatchAt'>;
 
 /** Writes the athlete's one pacing plan, which screens read from the records store. */
 export function createPacingStore({ repository, services }: StoreContext) {

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import generatedModel from './population.generated.json';
 import type { CategoryStatistics, ModelQuery, PopulationModel } from './populationModel';
 
@@ -10,4 +12,8 @@ export function getCategoryStatistics({
   model = BUNDLED_MODEL,
 }: ModelQuery): CategoryStatistics {
   return model[division][sex];
+}
+
+export function getCategoryResultCount(query: ModelQuery): number {
+  return sumBy(getCategoryStatistics(query).bins, bin => bin.resultCount);
 }

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit/math';
+
 import type { CohortQuery } from '../population/cohorts';
 import { getFinishDistribution } from '../population/finishTimes';
 import type { Prediction } from '../schemas/prediction';
@@ -22,8 +24,13 @@ interface PredictionQuery extends CohortQuery {
 }
 
 /** Returns half the width of the range, as a fraction of the predicted time. */
-export function getRangeHalfWidth(raceCount: number): number {
+function getRangeHalfWidth(raceCount: number): number {
   return Math.max(MIN_HALF_WIDTH, POPULATION_HALF_WIDTH / Math.sqrt(1 + raceCount));
+}
+
+/** Returns the half-width as a percentage with one decimal: 12, 8.5, 6.9 and so on. */
+export function getRangePercent(raceCount: number): number {
+  return round(100 * getRangeHalfWidth(raceCount), 1);
 }
 
 export function predictFinishTime({

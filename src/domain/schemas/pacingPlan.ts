@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SEGMENT_COUNT } from '../course/course';
 import { DIVISIONS, TEAM_TYPES } from '../course/division';
 import { deriveId } from '../ids/deriveId';
-import { finishTimeSchema, recordFields, timestampSchema } from './common';
+import { finishTimeSchema, recordFields, timestampSchema, type Draft } from './common';
 
 /** An athlete has one current pacing plan, with the same id on every device. */
 export const PACING_PLAN_ID = deriveId('pacingPlan');
@@ -23,3 +23,4 @@ export const pacingPlanSchema = z.object({
   sentToWatchAt: timestampSchema.nullable(),
 });
 export type PacingPlan = z.infer<typeof pacingPlanSchema>;
+export type PacingPlanDraft = Omit<Draft<PacingPlan>, 'id' | 'sentToWatchAt'>;
