@@ -5,6 +5,9 @@ import { timestampSchema } from './common';
 export const BILLING_PERIODS = ['yearly', 'monthly'] as const;
 export type BillingPeriod = (typeof BILLING_PERIODS)[number];
 
+/** The iOS bundle id and the Android package name. */
+export const APP_IDENTIFIER = 'app.splitline';
+
 /** The same in App Store Connect and the Play Console. */
 export const PRODUCT_IDS = {
   yearly: 'app.splitline.plus.yearly',
