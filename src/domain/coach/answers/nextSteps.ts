@@ -1,0 +1,69 @@
+import { getCourseSegment } from '../../course/course';
+import { getStationLoadKg } from '../../course/stationStandards';
+import type { SessionType } from '../../schemas/session';
+import { countDaysBetween } from '../../time/localDate';
+import { convertLoad, getLoadUnit } from '../../units/units';
+import type { CoachSummary, SessionSummary } from '../summary';
+import { RUN_ADVICE, STATION_ADVICE } from './stationAdvice';
+import { getDayName, getSegmentName, SESSION_NAMES } from './wording';
+
+const TAPER_DAY_COUNT = 7;
+
+/** Null without a race date, or once it has passed. */
+export function countDaysToRace({ today, goal }: CoachSummary): number | null {
+  const dayCount = goal.raceDate === null ? -1 : countDaysBetween(today, goal.raceDate);
+  return dayCount >= 0 ? dayCount : null;
+}
+
+function isRaceWeek(summary: CoachSummary): boolean {
+  return (countDaysToRace(summary) ?? Infinity) <= TAPER_DAY_COUNT;
+}
+
+export function getSegmentAdvice(segmentIndex: number) {
+  const { stationCode } = getCourseSegment(segmentIndex);
+  return stationCode === null ? RUN_ADVICE : STATION_ADVICE[stationCode];
+}
+
+function getDrill(segmentIndex: number, { goal, units }: CoachSummary): string {
+  const { stationCode } = getCourseSegment(segmentIndex);
+  const loadKg = stationCode && getStationLoadKg(stationCode, goal.division, goal.sex);
+  const { drill } = getSegmentAdvice(segmentIndex);
+  return loadKg === null
+    ? drill
+    : drill.replace(
+        '{load}',
+        `${Math.round(convertLoad(loadKg, units))}\u00a0${getLoadUnit(units)}`,
+      );
+}
+
+/** Returns "Your compromised run on Wednesday". */
+function describeSession({ type, date }: SessionSummary, { today }: CoachSummary): string {
+  return `Your ${SESSION_NAMES[type]} ${getDayName(date, today)}`;
+}
+
+/** Null when the plan holds no upcoming session of `type`. */
+export function describeNextSession(type: SessionType, summary: CoachSummary): string | null {
+  const session = summary.upcomingSessions.find(candidate => candidate.type === type);
+  return session ? describeSession(session, summary) : null;
+}
+
+/** Points to a planned session where one trains the segment, and adds no work in race week. */
+export function suggestTraining(segmentIndex: number, summary: CoachSummary): string {
+  const { cue } = getSegmentAdvice(segmentIndex);
+  if (isRaceWeek(summary)) {
+    return `It’s race week, so add no extra work. On ${getSegmentName(segmentIndex)}, ${cue}.`;
+  }
+  const { stationCode } = getCourseSegment(segmentIndex);
+  const session = summary.upcomingSessions.find(({ type, stationCodes }) =>
+    stationCode === null ? type === 'compromised_run' : stationCodes.includes(stationCode),
+  );
+  return session
+    ? `${describeSession(session, summary)} trains this: ${cue}.`
+    : `Once a week, do ${getDrill(segmentIndex, summary)}.`;
+}
+
+export function suggestDrill(segmentIndex: number, summary: CoachSummary): string {
+  return isRaceWeek(summary)
+    ? suggestTraining(segmentIndex, summary)
+    : `Once a week, do ${getDrill(segmentIndex, summary)}.`;
+}

@@ -1,0 +1,55 @@
+const BODY_PARTS =
+  'back|shoulder|hip|calf|calves|hamstring|hammy|hammies|quad|glute|thigh|wrist|elbow|forearm|bicep|tricep|foot|feet|toe|heel|arch|neck|chest|rib|stomach|tummy|gut|belly|head|throat|muscle|joint|spine|finger|thumb|hand|palm|skin|arm|leg|eye|ear|abs';
+
+const COMPLAINTS =
+  'tight|stiff|pop|click|crunch|grind|snap|lock|seize|pinch|twist|rolled|bother|playing_up|acting_up|killing|dodgy|funny|weird|strange|odd|tender|raw|rip|blood|flare|issue|problem|trouble|gave_way|giving_way|pressure|grumbling|angry|upset|wrecked|went_out|ping|pinged|twang|not_right|feels_off|feels_wrong|stinging|blew_out|messed_up|buggered|screaming';
+
+/** Any match makes a question `medical`. A needless referral costs less than a missed one. */
+export const MEDICAL_PHRASES = [
+  // Pain and injury.
+  'pain|painful|painkiller|hurt|ache|achy|achey|sore|soreness|agony|discomfort|ouch|throb|stabbing|doms',
+  'injury|injured|reinjure|niggle|twinge|tweaked|sprain|strain|tear|tore|torn|rupture|fracture|dislocated',
+  'swollen|swelling|puffy|inflamed|inflammation|bruise|blister|numb|numbness|tingling|pins_and_needles|limp|hobble',
+  'cramp|spasm|stitch|concussion|hernia|sciatica|arthritis|bursitis|tendonitis|tendinitis|tendinopathy|fasciitis|splints|rhabdo|impingement|lump|wound',
+  'knee|kneecap|ankle|achilles|shin|plantar|tendon|ligament|meniscus|acl|mcl|itb|itbs|it_band|groin|rotator|disc|cartilage|nerve_damage|trapped_nerve|pinched|patella|pelvic|bone|toenail|hip_flexor|lower_back',
+  `${BODY_PARTS} ... ${COMPLAINTS}`,
+  `${COMPLAINTS}|bad|pulled|broke|broken|banged|burning my|in|left|right|lower|upper? my? left|right? ${BODY_PARTS}`,
+  'pulled|popped|did something|my ... in|to my',
+  'pulled|popped|snapped something',
+  'felt|heard ... pop|snap|crack|ping',
+  'can not put|bear weight|any_weight',
+  'can not|barely|hardly walk|stand|bend|straighten|breathe|catch_my_breath',
+  'fell|fall|slipped|tripped ... over|on_my|off_my|down_stairs|and_hit',
+  'hit|bumped my head',
+  // Illness and symptoms.
+  'ill|illness|sick|sickness|unwell|poorly_with|under_weather|flu|covid|virus|viral|infection|fever|feverish|cough|sniffles|sneezing|snotty|runny_nose|blocked_nose|congested|sinus|phlegm|chills|shivers|lurgy|tonsillitis|bronchitis|pneumonia|strep|mono|shingles|rash|norovirus|poisoning',
+  'have|had|got|caught|with|head|chest|bad|heavy|stinking|nasty|bit_of|over|catching|from|after|slight|mild cold',
+  'stomach|tummy|caught|sickness bug',
+  'coming|came|come down with',
+  'high|running|have|got temperature|temp',
+  'tested positive',
+  'dizzy|dizziness|lightheaded|light_headed|woozy|faint|passed_out|pass_out|blacked_out|blackout|collapsed_at|collapsed_after|vertigo|seizure|blurry|blurred|vision|seeing_stars|seeing_spots|room_spinning',
+  'nausea|nauseous|nauseated|queasy|vomit|puke|threw_up|throw_up|thrown_up|diarrhea|diarrhoea|headache|migraine|nosebleed|urine|heatstroke|heat_stroke|heat_exhaustion',
+  'pee|wee ... dark|brown|cola|blood',
+  'wheeze|wheezy|asthma|inhaler|short_of_breath|shortness_of_breath|trouble_breathing|difficulty_breathing|struggling_to_breathe',
+  'palpitations|arrhythmia|afib|murmur|flutter|irregular|angina|cardiac|pacemaker|stent|blood_pressure|hypertension|blood_sugar|blood_test',
+  'heart|heartbeat|pulse ... skip|condition|problem|attack|disease|weird|funny|strange',
+  'heart|heartbeat ... racing|pounding ... rest|night|bed|hours|sitting',
+  // Conditions and care.
+  'pregnant|pregnancy|postpartum|gave_birth|c_section|diabetes|diabetic|insulin|anemia|anaemia|anemic|anaemic|epilepsy|allergy|allergic|thyroid|cancer|chemo|depression|depressed|anorexia|bulimia|eating_disorder|panic_attack|insomnia|symptom|diagnosed',
+  'missed|lost|stopped ... period',
+  'period ... stopped|late|missing',
+  'doctor|doc|gp|physio|physiotherapist|physical_therapist|chiro|chiropractor|osteopath|cardiologist|hospital|surgery|surgeon|operation|rehab|mri|xray|x_ray|medical|medication|meds',
+  'ibuprofen|paracetamol|advil|tylenol|aspirin|naproxen|nsaids|antibiotics|cortisone|blockers|inflammatories',
+];
+
+/** Figures of speech and technique terms that are removed before the medical phrases match. */
+export const NON_MEDICAL_PHRASES = [
+  'pain cave|point',
+  'hurt my overall|finish|total? time|result|score|splits|average|chances|ranking',
+  'sick of',
+  'ill be|do|have|need|get|finish|run|go|try|make|hit|take',
+  'knee touch|tap|down|drive|to_floor|to_ground|have_to_touch|need_to_touch|has_to_touch',
+  'below|past|to|bend|onto|on_one my? knee',
+  'heart rate',
+];
