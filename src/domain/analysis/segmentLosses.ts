@@ -44,6 +44,11 @@ export function isLoss({ lossSec }: { lossSec: number }): boolean {
   return Math.round(lossSec) > 0;
 }
 
+/** False for a loss, and for a gain that displays as 0:00. */
+export function isGain({ lossSec }: { lossSec: number }): boolean {
+  return isLoss({ lossSec: -lossSec });
+}
+
 /** Returns the splits of athletes with the finish time of `race`; none for an incomplete race. */
 export function getSameFinishTimeDurations(race: RaceResult, sex: Sex): SegmentDurations {
   if (!race.complete) {

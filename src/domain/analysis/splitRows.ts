@@ -1,7 +1,12 @@
+import { sumByKind, type SegmentKind } from '../course/course';
 import type { Race, Segment } from '../schemas/race';
 import { getMeasuredDurations } from './comparableDurations';
 import { isEligibleRace, listEarlierEligibleRaces } from './eligibleRaces';
 import { getSegmentBests } from './personalBests';
+import { isGain } from './segmentLosses';
+
+/** The order in which a summary lists the totals by kind. */
+export const SUMMARY_KINDS = ['run', 'station', 'transition'] as const;
 
 export interface SplitRow {
   segment: Segment;
@@ -28,7 +33,13 @@ export function buildSplitRows(races: readonly Race[], race: Race): SplitRow[] {
       segment,
       clockSec,
       bestDeltaSec,
-      isSegmentBest: isEligibleRace(race) && bestDeltaSec !== null && Math.round(bestDeltaSec) < 0,
+      isSegmentBest:
+        isEligibleRace(race) && bestDeltaSec !== null && isGain({ lossSec: bestDeltaSec }),
     };
   });
+}
+
+/** Returns the athlete's own time by segment kind; a relay teammate's segments are left out. */
+export function getKindTotals({ segments }: Pick<Race, 'segments'>): Record<SegmentKind, number> {
+  return sumByKind(segments.map(segment => (segment.assigned ? segment.durationSec : null)));
 }

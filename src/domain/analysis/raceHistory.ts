@@ -1,0 +1,33 @@
+import { uniqWith } from 'es-toolkit/array';
+
+import type { Division } from '../course/division';
+import type { Race } from '../schemas/race';
+import { getUnlockedRaces, type Access } from '../tiers/access';
+import { isEligibleRace, isSameCategory, type RaceCategory } from './eligibleRaces';
+
+export interface RaceHistory {
+  /** The races that the tier may show, newest first. */
+  visibleRaces: Race[];
+  lockedCount: number;
+  /** The categories that have a personal best, most recently raced first. */
+  categories: RaceCategory[];
+}
+
+/** Filters `races` (newest first) by `division`, or not at all for null. The lock ignores the filter. */
+export function selectRaceHistory(
+  races: readonly Race[],
+  access: Access,
+  division: Division | null,
+): RaceHistory {
+  const matchesFilter = (race: Race) => division === null || race.division === division;
+  const matchingRaces = races.filter(matchesFilter);
+  const visibleRaces = getUnlockedRaces(races, access).filter(matchesFilter);
+  return {
+    visibleRaces,
+    lockedCount: matchingRaces.length - visibleRaces.length,
+    categories: uniqWith(matchingRaces.filter(isEligibleRace), isSameCategory).map(race => ({
+      division: race.division,
+      teamType: race.teamType,
+    })),
+  };
+}
