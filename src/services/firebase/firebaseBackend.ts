@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit/function';
 import { OAuthProvider, signInWithCredential, signOut } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import type { Backend } from '../Backend';
@@ -9,7 +10,11 @@ import { DEFAULT_TIMEOUT_MS, runRequest } from './runRequest';
 
 /** `createClients` runs at the first request, so a guest never initializes the SDK. */
 export function createFirebaseBackend(createClients: () => FirebaseClients): Backend {
-  const getClients = once(createClients);
+  const getClients = once(() => {
+    // At its default level Firestore logs each failed request, with the athlete's records in it.
+    setLogLevel('error');
+    return createClients();
+  });
 
   async function getRestoredClients() {
     const clients = getClients();
