@@ -1,0 +1,53 @@
+import { sumBy } from 'es-toolkit/math';
+
+import type { Profile } from '../schemas/profile';
+import type { Race } from '../schemas/race';
+import type { Session } from '../schemas/session';
+import { TRAINING_PLAN_ID, type TrainingPlan } from '../schemas/trainingPlan';
+import type { LocalDate } from '../time/localDate';
+import { isInWeek, listPlanWeeks, type PlanWeek } from './planWeeks';
+import { getPlannedMinutes } from './sessionQueries';
+
+export interface WeekSummary extends PlanWeek {
+  /** Includes free workouts, which add no planned minutes. */
+  sessions: Session[];
+  plannedMinutes: number;
+}
+
+export function findStoredPlan(trainingPlans: readonly TrainingPlan[]): TrainingPlan | null {
+  return trainingPlans.find(({ id }) => id === TRAINING_PLAN_ID) ?? null;
+}
+
+/** Returns the plan for the profile's race date. A plan for another date is not current. */
+export function findCurrentPlan(records: {
+  profile: Profile | null;
+  trainingPlans: readonly TrainingPlan[];
+}): TrainingPlan | null {
+  const plan = findStoredPlan(records.trainingPlans);
+  return plan !== null && plan.raceDate === records.profile?.raceDate ? plan : null;
+}
+
+export function summarizeWeeks(plan: TrainingPlan, sessions: readonly Session[]): WeekSummary[] {
+  return listPlanWeeks(plan).map(week => {
+    const weekSessions = sessions.filter(({ date }) => isInWeek(week, date));
+    return {
+      ...week,
+      sessions: weekSessions,
+      plannedMinutes: sumBy(weekSessions, getPlannedMinutes),
+    };
+  });
+}
+
+/** Counts the sessions of the plan in `sessions`; free workouts do not count. */
+export function countProgress(sessions: readonly Session[]) {
+  const planSessions = sessions.filter(({ planId }) => planId !== null);
+  return {
+    doneCount: planSessions.filter(({ status }) => status === 'done').length,
+    totalCount: planSessions.length,
+  };
+}
+
+/** Returns the competition logged for `raceDate`. */
+export function findRaceResult(races: readonly Race[], raceDate: LocalDate): Race | null {
+  return races.find(race => race.date === raceDate && race.raceType === 'competition') ?? null;
+}

@@ -1,0 +1,76 @@
+import { range } from 'es-toolkit/math';
+
+import type { TrainingPlan } from '../schemas/trainingPlan';
+import { addCalendarDays, countDaysBetween, type LocalDate } from '../time/localDate';
+
+export const DAYS_IN_WEEK = 7;
+/** A plan that starts fewer days than this before the race is taper only. */
+export const MIN_FULL_PLAN_DAYS = 21;
+
+const BASE_SHARE = 0.35;
+const PEAK_SHARE = 0.25;
+const DELOAD_INTERVAL_WEEKS = 4;
+/** The first two weeks hold no load to recover from. */
+const FIRST_DELOAD_INDEX = 2;
+
+export type Phase = 'base' | 'build' | 'peak' | 'taper';
+
+/** Seven days counted back from the race date, so the last week ends on race day. */
+export interface PlanWeek {
+  index: number;
+  /** 0 in race week. */
+  weeksToRace: number;
+  /** In the first week this may precede the plan's start date. */
+  startDate: LocalDate;
+  endDate: LocalDate;
+  phase: Phase;
+  isDeload: boolean;
+}
+
+type PlanDates = Pick<TrainingPlan, 'startDate' | 'raceDate'>;
+
+function getPhase(index: number, trainingWeekCount: number): Phase {
+  if (index >= trainingWeekCount) {
+    return 'taper';
+  }
+  if (index >= trainingWeekCount - Math.round(trainingWeekCount * PEAK_SHARE)) {
+    return 'peak';
+  }
+  return index < Math.round(trainingWeekCount * BASE_SHARE) ? 'base' : 'build';
+}
+
+export function listPlanWeeks({ startDate, raceDate }: PlanDates): PlanWeek[] {
+  const dayCount = countDaysBetween(startDate, raceDate);
+  const weekCount = Math.floor(dayCount / DAYS_IN_WEEK) + 1;
+  const trainingWeekCount = dayCount < MIN_FULL_PLAN_DAYS ? 0 : weekCount - 1;
+
+  return range(weekCount).map(index => {
+    const weeksToRace = weekCount - 1 - index;
+    const endDate = addCalendarDays(raceDate, -weeksToRace * DAYS_IN_WEEK);
+    const phase = getPhase(index, trainingWeekCount);
+    return {
+      index,
+      weeksToRace,
+      startDate: addCalendarDays(endDate, 1 - DAYS_IN_WEEK),
+      endDate,
+      phase,
+      // Counted back from the race, so that no deload precedes the taper or holds the full simulation.
+      isDeload:
+        phase !== 'taper' &&
+        index >= FIRST_DELOAD_INDEX &&
+        weeksToRace % DELOAD_INTERVAL_WEEKS === 0,
+    };
+  });
+}
+
+export function isInWeek(week: PlanWeek, date: LocalDate): boolean {
+  return date >= week.startDate && date <= week.endDate;
+}
+
+export function findWeek(weeks: readonly PlanWeek[], date: LocalDate): PlanWeek | null {
+  return weeks.find(week => isInWeek(week, date)) ?? null;
+}
+
+export function listWeekDates(week: PlanWeek): LocalDate[] {
+  return range(DAYS_IN_WEEK).map(offset => addCalendarDays(week.startDate, offset));
+}
