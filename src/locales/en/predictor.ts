@@ -1,0 +1,65 @@
+export const predictor = {
+  title: 'Predictor',
+  basis: {
+    population: 'Population estimate',
+    personal: 'Personal',
+    races_one: 'from your {{category}} race',
+    races_other: 'from your {{count}} {{category}} races',
+  },
+  finish: { population: 'Typical finish', personal: 'Predicted finish' },
+  range: {
+    population: 'Typical range (±{{percent}}%) {{fastest}}\u00a0to\u00a0{{slowest}}',
+    personal: '80% range {{fastest}}\u00a0to\u00a0{{slowest}}',
+  },
+  chart: {
+    label: 'Chart of likely finish times, centered on {{time}}',
+    target: 'Target {{time}}',
+    cohortRange: 'Gray band: 8 in 10 finish in {{fastest}}\u00a0to\u00a0{{slowest}}.',
+    cohortSize: '{{cohort}} · {{count, number}} results',
+    cohortFallback: 'Your own age group has too few results, so this is a wider one.',
+  },
+  verdicts: { ambitious: 'Ambitious', realistic: 'Realistic', comfortable: 'Comfortable' },
+  verdictBadges: {
+    ambitious: 'Ambitious target',
+    realistic: 'Realistic target',
+    comfortable: 'Comfortable target',
+  },
+  verdictTitles: {
+    ambitious: 'Your target is ambitious',
+    realistic: 'Your target is realistic',
+    comfortable: 'Your target is comfortable',
+  },
+  margin: {
+    spare: 'It leaves you {{time}} in hand.',
+    short: 'You need to find {{time}}.',
+    level: 'It matches the prediction.',
+  },
+  noTarget: { title: 'Set a target time', subtitle: 'See whether it’s within reach' },
+  logRace: {
+    title: 'Log a race',
+    subtitle: 'One {{category}} result makes this your own prediction',
+  },
+  narrowing: {
+    title: 'Each race narrows the range',
+    percent: '±{{percent}}%',
+    column_one: '{{count}} race: plus or minus {{percent}}%',
+    column_other: '{{count}} races: plus or minus {{percent}}%',
+    note: 'Finished competitions in your division count toward it. Simulations don’t.',
+  },
+  buildSplits: 'Build splits for {{time}}',
+  card: {
+    locked: 'Locked',
+    lockedHint: 'See the typical finish for your age group',
+    estimate: 'First estimate',
+    personal_one: 'From {{count}} race',
+    personal_other: 'From {{count}} races',
+  },
+  cohort: {
+    sexes: { male: 'Men', female: 'Women', mixed: 'Mixed teams' },
+    ageBand: '{{group}} {{ages}}',
+    underAge: '{{group}} under {{age}}',
+    allAges: '{{group}} of all ages',
+    allTeams: 'All teams',
+    allAthletes: 'All athletes',
+  },
+} as const;
