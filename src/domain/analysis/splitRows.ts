@@ -5,9 +5,6 @@ import { isEligibleRace, listEarlierEligibleRaces } from './eligibleRaces';
 import { getSegmentBests } from './personalBests';
 import { isGain } from './segmentLosses';
 
-/** The order in which a summary lists the totals by kind. */
-export const SUMMARY_KINDS = ['run', 'station', 'transition'] as const;
-
 export interface SplitRow {
   segment: Segment;
   /** The race clock at the end of the segment. Null from the first untimed segment on. */

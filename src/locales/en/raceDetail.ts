@@ -20,7 +20,7 @@ export const raceDetail = {
   },
 
   cohort: {
-    source: 'Compared with {{resultCount, number}} {{division}} results: {{cohort}}.',
+    source: '{{cohort}} in {{division}}, from {{resultCount, number}} results.',
   },
 
   timeline: {
@@ -28,7 +28,6 @@ export const raceDetail = {
     hint: 'Tap the bar to see a segment',
     previous: 'Previous segment',
     next: 'Next segment',
-    kindTotal: '{{kind}} {{time}}',
     clock: 'Clock {{time}}',
   },
 
@@ -42,7 +41,7 @@ export const raceDetail = {
     teammate: 'Teammate',
     untimed: 'Not timed',
     estimated: 'Estimated',
-    best: 'New best',
+    best: 'PB',
     bestNote: 'Each split is compared with your best for that segment in earlier races.',
     lastRoundNote:
       'As in official results, comparisons count the last transition inside run 8 and wall balls.',
@@ -71,7 +70,7 @@ export const raceDetail = {
 
   benchmarks: {
     percentile: 'Faster than {{percent}}%',
-    percentileCohort: 'of {{resultCount, number}} {{division}} results · {{cohort}}',
+    percentileCohort: '{{cohort}} · {{division}} · {{resultCount, number}}\u00a0results',
     faster: 'Faster',
     slower: 'Slower',
     ageGroup: 'Your age group',

@@ -41,7 +41,7 @@ export const RaceRow = memo(function RaceRow({ race, isPersonalBest }: RaceRowPr
           />
         )}
         <Column fill>
-          <Text weight="medium" numberOfLines={1}>
+          <Text weight="medium" numberOfLines={2}>
             {getRaceName(race)}
           </Text>
           <Row wrap style={styles.result}>

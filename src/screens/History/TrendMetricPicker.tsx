@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { PICTOGRAMS } from '../../components/pictograms';
 import { Touchable } from '../../components/Touchable';
 import { STATION_CODES, type StationCode } from '../../domain/course/course';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getStationLabel } from '../../locales/labels';
 import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
 
@@ -16,6 +17,8 @@ interface TrendMetricPickerProps {
 
 export function TrendMetricPicker({ value, onChange }: TrendMetricPickerProps) {
   const { t } = useTranslation();
+  // These gaps cut an option at the card's edge, which shows that the row scrolls.
+  const gap = useIsCompact() ? spacing.sm : 2;
   return (
     <ScrollView
       horizontal
@@ -23,7 +26,7 @@ export function TrendMetricPicker({ value, onChange }: TrendMetricPickerProps) {
       aria-label={t('history.trend.metricLabel')}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { gap }]}
     >
       {[null, ...STATION_CODES].map(stationCode => {
         const isSelected = stationCode === value;
@@ -49,7 +52,7 @@ export function TrendMetricPicker({ value, onChange }: TrendMetricPickerProps) {
 const styles = StyleSheet.create({
   // Scrolls from edge to edge of the card.
   scrollView: { marginHorizontal: -spacing.margin, marginBottom: -spacing.sm },
-  content: { gap: 2, paddingHorizontal: spacing.gap },
+  content: { paddingHorizontal: spacing.gap },
   option: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -75,7 +76,7 @@ export function LastRaceCard() {
 
   return (
     <CardFrame onPress={() => navigation.navigate('RaceDetail', { raceId: race.id })}>
-      <Column gap="xs" style={{ flexGrow: 1 }}>
+      <Column gap="xs" style={styles.result}>
         <Text variant="metric" color="time" isNumeric>
           {formatDuration(race.totalSec)}
         </Text>
@@ -91,3 +92,7 @@ export function LastRaceCard() {
     </CardFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { flexGrow: 1 },
+});

@@ -1,42 +1,25 @@
 import { clamp } from 'es-toolkit/math';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { KindTotals } from '../../components/KindTotals';
 import { getTimelineWeight, RaceTimeline } from '../../components/RaceTimeline';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getKindTotals, SUMMARY_KINDS, type SplitRow } from '../../domain/analysis/splitRows';
+import { getKindTotals, type SplitRow } from '../../domain/analysis/splitRows';
 import { getItem } from '../../domain/getItem';
-import type { Segment } from '../../domain/schemas/race';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { useProfile } from '../../hooks/useRecords';
 import { joinDetails } from '../../locales/format';
 import { getSegmentLabel } from '../../locales/labels';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { findTimelineIndex } from './findTimelineIndex';
 import { describeSegment, formatSplit } from './splitText';
-
-function KindTotals({ segments }: { segments: Segment[] }) {
-  const { t } = useTranslation();
-  const totalsSec = getKindTotals({ segments });
-  return (
-    <Row wrap justify="space-between" style={styles.legend}>
-      {SUMMARY_KINDS.map(kind => (
-        <Text key={kind} variant="caption" weight="semibold" color={kind}>
-          {t('raceDetail.timeline.kindTotal', {
-            kind: t(`common.segmentKindTotals.${kind}`),
-            time: formatDuration(totalsSec[kind]),
-          })}
-        </Text>
-      ))}
-    </Row>
-  );
-}
 
 function SegmentReadout({ row: { segment, clockSec } }: { row: SplitRow }) {
   const { t } = useTranslation();
@@ -61,10 +44,12 @@ export function SegmentExplorer({ rows }: { rows: readonly SplitRow[] }) {
   const { t } = useTranslation();
   const [barWidth, setBarWidth] = useState(1);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const pressLocationXRef = useRef(0);
   const segments = rows.map(row => row.segment);
 
-  function selectAt(locationX: number) {
-    const index = findTimelineIndex(segments.map(getTimelineWeight), locationX / barWidth);
+  function selectPressedSegment() {
+    const fraction = pressLocationXRef.current / barWidth;
+    const index = findTimelineIndex(segments.map(getTimelineWeight), fraction);
     setSelectedIndex(index === selectedIndex ? null : index);
   }
 
@@ -78,13 +63,14 @@ export function SegmentExplorer({ rows }: { rows: readonly SplitRow[] }) {
         aria-label={t('raceDetail.timeline.label')}
         accessibilityHint={t('raceDetail.timeline.hint')}
         onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
-        onPress={event => selectAt(event.nativeEvent.locationX)}
+        onPressIn={event => (pressLocationXRef.current = event.nativeEvent.locationX)}
+        onPress={selectPressedSegment}
         style={styles.bar}
       >
         <RaceTimeline segments={segments} height={24} selectedIndex={selectedIndex} />
       </Touchable>
       {selectedIndex === null ? (
-        <KindTotals segments={segments} />
+        <KindTotals totalsSec={getKindTotals({ segments })} />
       ) : (
         <Row gap="sm">
           <IconButton
@@ -109,5 +95,4 @@ export function SegmentExplorer({ rows }: { rows: readonly SplitRow[] }) {
 const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, so the parts must not be touch targets.
   bar: { height: sizes.touchTarget, justifyContent: 'center', pointerEvents: 'box-only' },
-  legend: { columnGap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { KindTotals } from '../../components/KindTotals';
 import { RaceStatusBadges } from '../../components/RaceStatusBadges';
 import { RaceTimeline } from '../../components/RaceTimeline';
 import { SegmentIcon } from '../../components/SegmentIcon';
@@ -12,7 +13,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { RaceResult } from '../../domain/analysis/eligibleRaces';
 import { compareWithPersonalBest } from '../../domain/analysis/personalBests';
-import { getKindTotals, SUMMARY_KINDS } from '../../domain/analysis/splitRows';
+import { getKindTotals } from '../../domain/analysis/splitRows';
 import type { Race, Segment } from '../../domain/schemas/race';
 import { formatDuration, formatSignedDuration } from '../../domain/time/formatDuration';
 import { formatDate, joinDetails } from '../../locales/format';
@@ -40,24 +41,11 @@ function StationTime({ segment }: { segment: Segment }) {
 }
 
 function SplitSummary({ segments }: { segments: Segment[] }) {
-  const { t } = useTranslation();
-  const totalsSec = getKindTotals({ segments });
   return (
     <>
       <Column gap="md">
         <RaceTimeline segments={segments} height={20} />
-        <Row wrap justify="space-between">
-          {SUMMARY_KINDS.map(kind => (
-            <Column key={kind} accessible>
-              <Text variant="caption" color="softText">
-                {t(`common.segmentKindTotals.${kind}`)}
-              </Text>
-              <Text variant="section" color={kind} isNumeric>
-                {formatDuration(totalsSec[kind])}
-              </Text>
-            </Column>
-          ))}
-        </Row>
+        <KindTotals totalsSec={getKindTotals({ segments })} />
       </Column>
       <Row wrap style={styles.stations}>
         {segments

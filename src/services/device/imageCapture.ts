@@ -2,14 +2,12 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { ImageCapture } from '../ImageCapture';
 
-const FILE_SCHEME = 'file://';
-
 export function createImageCapture(): ImageCapture {
   return {
     async captureView(view) {
       // Android resolves with a file URI, and iOS with a path that has no scheme.
       const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
-      return location.startsWith(FILE_SCHEME) ? location : FILE_SCHEME + location;
+      return location.startsWith('/') ? `file://${location}` : location;
     },
   };
 }
