@@ -4,8 +4,9 @@ export const EMULATOR_PROJECT_ID = 'demo-splitline';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export const DEV_BASE_PORT = 9400;
-/** `npm test` has its own ports, so it can run beside `npm run dev`. */
+/** The tests and the benchmarks have ports of their own, so they can run beside `npm run dev`. */
 export const TEST_BASE_PORT = 9500;
+export const BENCH_BASE_PORT = 9600;
 
 export interface EmulatorAddress {
   host: string;

@@ -1,18 +1,22 @@
 export const account = {
   title: 'Account and backup',
   signIn: 'Sign in with Apple',
-  appleAccount: 'Apple Account',
+  signedIn: 'Signed in with Apple',
+  backupSearch: {
+    searching: 'Looking for your backup…',
+    empty: 'You’re signed in. Fill in your details to get started.',
+    unreachable: 'You’re signed in. We’ll restore your backup as soon as we can reach it.',
+  },
   guest: {
     title: 'Back up your races',
-    message:
-      'They’re saved only on this phone. Sign in to keep them safe and see them on any device.',
+    message: 'They’re only on this phone. Sign in to keep them safe and see them on any device.',
   },
   unavailable: {
     title: 'Backup is unavailable',
     message: 'Your races are saved on this phone. Export them now and then to keep a copy.',
   },
   backup: {
-    upToDate: 'Everything is backed up',
+    upToDate: 'All backed up',
     syncing: 'Backing up…',
     offline: 'You’re offline',
     failed: 'Couldn’t back up',
@@ -20,9 +24,9 @@ export const account = {
     lastToday: 'Last backup today at {{time}}',
     lastOnDate: 'Last backup {{date}} at {{time}}',
     never: 'No backup yet',
-    pending_one: '{{count}} change is saved on this phone and waiting.',
-    pending_other: '{{count}} changes are saved on this phone and waiting.',
-    willRetry: 'We’ll keep trying.',
+    pending_one: '{{count}} change saved only on this phone',
+    pending_other: '{{count}} changes saved only on this phone',
+    willRetry: 'We’ll keep trying',
     unreadable_one: '{{count}} item in your backup can’t be opened. Updating Splitline may help.',
     unreadable_other:
       '{{count}} items in your backup can’t be opened. Updating Splitline may help.',
@@ -55,21 +59,21 @@ export const account = {
     signedInMessage:
       'This deletes your account and its backup, and erases your races, plan and profile from this phone and your watch. It can’t be undone. Apple will ask you to confirm.',
     subscriptionNote: {
-      ios: 'A subscription keeps renewing until you cancel it in the App Store.',
-      android: 'A subscription keeps renewing until you cancel it in Google Play.',
+      ios: 'This doesn’t end your subscription. Cancel it in the App Store.',
+      android: 'This doesn’t end your subscription. Cancel it in Google Play.',
     },
     confirm: 'Delete everything',
-    pendingTitle: 'Your account is waiting to be deleted',
+    pendingTitle: 'Deletion isn’t finished',
     pendingMessage:
-      'We’ll finish as soon as we can reach it. Everything on this phone is erased then, including anything you add now.',
-    retry: 'Try again now',
+      'We’ll delete your account as soon as we can connect. Everything on this phone is erased then, including anything you add now.',
+    offline: 'You’re offline.',
+    failed: 'Your data couldn’t be erased from this phone. Please try again.',
   },
   toasts: {
     signedIn: 'You’re signed in. Backup is on.',
-    signInOffline: 'Can’t connect to sign in. Your data is safe on this phone.',
-    signInRefused: 'Couldn’t sign in. Your data is safe on this phone.',
+    signInOffline: 'No connection. Try signing in later.',
+    signInRefused: 'Couldn’t sign in. Your data is safe.',
     expired: 'You’ve been signed out. Sign in again to keep backing up.',
     accountDeleted: 'Your account was deleted on another device. Backup is off.',
-    actionFailed: 'That didn’t work. Please try again.',
   },
 } as const;
