@@ -1,5 +1,4 @@
 import { generateKeyPairSync, randomUUID, X509Certificate } from 'node:crypto';
-
 import type {
   JWSRenewalInfoDecodedPayload,
   JWSTransactionDecodedPayload,

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-
 import { androidpublisher, type androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { millisecondsInDay } from 'date-fns/constants';
 

@@ -1,5 +1,4 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFakeProof, type FakeTransaction } from '../../../dev/fakes/fakeProof';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { JWSTransactionDecodedPayload } from '@apple/app-store-server-library';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CallableRequest } from 'firebase-functions/https';
@@ -20,6 +19,8 @@ import { createSubscriptionRepository } from './subscriptionRepository';
 
 // The Functions emulator runs the dev entry, which has the fake verifier. These tests run coachAsk
 // in this process instead, with the production verifiers, over the Firestore emulator.
+
+jest.mock('firebase-functions/logger');
 
 const ANSWER = { text: expect.any(String) };
 const REFUSAL = { code: 'permission-denied' };
@@ -146,8 +147,6 @@ describe('coachAsk with a Google Play proof', () => {
   });
 
   it('reports an outage of the Play API as unavailable, not as a refusal', async () => {
-    jest.spyOn(process.stderr, 'write').mockReturnValue(true);
-
     await expect(askCoach({ store: 'google', token: play.setResponse(503) })).rejects.toMatchObject(
       { code: 'unavailable' },
     );

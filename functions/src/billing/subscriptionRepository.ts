@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import { compact, maxBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';

@@ -14,7 +14,7 @@ export const legal = {
       },
       {
         title: 'Location and heart rate',
-        body: 'With your permission, location is used while a race or workout runs, to work out distance and pace. Your route and positions are never saved or sent. Heart rate comes from your watch or a strap that you connect, and is saved as averages with your races and sessions. Health data is never used for advertising or sold.',
+        body: 'With your permission, location is used while a race or workout runs, to work out distance and pace. Your route and positions are never saved or sent. Heart rate comes from your watch or a strap that you connect, and is saved as averages with your races and sessions. If you allow it, your workouts are also saved to Apple Health. Health data is never used for advertising or sold.',
       },
       {
         title: 'The coach',
@@ -41,7 +41,7 @@ export const legal = {
     sections: [
       {
         title: 'What Plus adds',
-        body: 'Your full race history, your own finish prediction, pacing tuned to your splits, targets on your watch, weaknesses and age-group benchmarks, and the coach. The coach needs a connection and has a daily limit on questions.',
+        body: 'Your full race history, your own finish prediction, pacing tuned to your splits, targets on Apple Watch, weaknesses and age-group benchmarks, and the coach. The coach needs a connection and has a daily limit on questions.',
       },
       {
         title: 'Price and renewal',
@@ -52,7 +52,7 @@ export const legal = {
         body: 'The store decides whether you can have a trial, usually once per store account. A trial turns into a paid subscription unless you cancel at least 24 hours before it ends.',
       },
       {
-        title: 'Cancelling and refunds',
+        title: 'Canceling and refunds',
         body: 'Cancel in the store, through Manage subscription in Settings. Plus stays on until the end of the period that you paid for. Deleting the app or your data doesn’t cancel it. Apple or Google handles refunds, and a refund ends Plus.',
       },
       {

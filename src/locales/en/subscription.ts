@@ -3,6 +3,7 @@ export const subscription = {
   headline: 'Race with\na plan.',
   benefits: {
     watchTargets: { title: 'Pacing on your watch', detail: 'Know if you are ahead or behind' },
+    tunedPacing: { title: 'Pacing tuned to you', detail: 'Targets shaped by your own splits' },
     personalPrediction: { title: 'Your own prediction', detail: 'It sharpens with every race' },
     benchmarks: {
       title: 'Benchmarks and full history',
@@ -36,8 +37,7 @@ export const subscription = {
     unavailable: 'The store isn’t available right now. Try again in a moment.',
     pending: 'Your purchase is waiting for approval. Plus turns on as soon as it goes through.',
     refused: 'The store declined the purchase. Check your payment method, then try again.',
-    unverified:
-      'We have your purchase but couldn’t confirm it yet. Don’t buy it again: Plus turns on as soon as we can.',
+    unverified: 'We couldn’t confirm your purchase yet. It’s saved, and we’ll keep trying.',
     invalid: 'We couldn’t confirm this purchase. If you were charged, try Restore purchases.',
     noSubscription: 'We found no active subscription for this store account.',
   },
@@ -74,7 +74,7 @@ export const subscription = {
 
   settings: {
     title: 'Subscription',
-    tiers: { trial: 'Trial', paid: 'Active' },
+    trial: 'Trial',
     freeTitle: 'Get Splitline Plus',
     freeSubtitle: 'You’re on the free plan',
     trialEnds: 'Free trial ends {{date}}',

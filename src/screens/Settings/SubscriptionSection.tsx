@@ -14,7 +14,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { formatDate, joinDetails } from '../../locales/format';
+import { formatDate } from '../../locales/format';
 import { colors } from '../../theme';
 
 const STORE_BY_PLATFORM = { ios: 'apple', android: 'google' } as const;
@@ -40,11 +40,14 @@ function SubscriberGroup({ entitlement }: { entitlement: Entitlement }) {
       <ListRow
         icon={Zap}
         title={t('subscription.plus')}
-        subtitle={joinDetails(
-          t(`subscription.periods.${period}`),
-          t(`subscription.settings.${expiryKey}`, { date: formatExpiry(entitlement) }),
-        )}
-        trailing={<Badge label={t(`subscription.settings.tiers.${tier}`)} />}
+        subtitle={t(`subscription.settings.${expiryKey}`, { date: formatExpiry(entitlement) })}
+        trailing={
+          <Badge
+            label={t(
+              tier === 'trial' ? 'subscription.settings.trial' : `subscription.periods.${period}`,
+            )}
+          />
+        }
       />
       {isManagedHere && (
         <ListRow

@@ -53,7 +53,7 @@ export function CheckoutFooter({ offer }: { offer: Offer | undefined }) {
   const isLoadingOffers = useStore(subscription.offersState, ({ status }) => status === 'loading');
   const isUnverified = useStore(subscription.state, state => state.proofStatus === 'unverified');
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-  const action = useAsyncAction(async (task: () => Promise<PurchaseOutcome | void>) => {
+  const action = useAsyncAction(async (task: () => Promise<PurchaseOutcome> | Promise<void>) => {
     setOutcome(null);
     setOutcome((await task()) ?? null);
   });

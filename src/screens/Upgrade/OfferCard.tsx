@@ -32,7 +32,7 @@ export function OfferCard({ offer, savingPercent, isSelected, onSelect }: OfferC
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Row wrap justify="space-between" style={styles.heading}>
+      <Row wrap align="flex-start" justify="space-between" style={styles.heading}>
         <Text variant="headline">{t(`subscription.periods.${offer.period}`)}</Text>
         {savingPercent !== null && (
           <Badge label={t('subscription.saving', { percent: savingPercent })} />
@@ -53,5 +53,6 @@ export function OfferCard({ offer, savingPercent, isSelected, onSelect }: OfferC
 const styles = StyleSheet.create({
   card: { padding: spacing.md, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colors.action },
-  heading: { minHeight: spacing.lg },
+  // Grows, so that both prices stay level when one card's badge wraps.
+  heading: { flexGrow: 1, minHeight: spacing.lg, marginBottom: 2 },
 });
