@@ -1,117 +1,11 @@
-import { maxBy } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
-
 import type { Intent } from './intents';
-import {
-  compilePhrase,
-  compileSequence,
-  listPhraseWords,
-  toStemText,
-} from './language/compilePhrase';
-import { createSpellingCorrector } from './language/correctSpelling';
-import { extractTimes } from './language/extractTimes';
-import { findSegmentIndexes } from './language/findSegmentIndexes';
-import { normalizeText, splitWords } from './language/splitWords';
-import type { IntentPhrases } from './phrases/IntentPhrases';
-import { MEDICAL_PHRASES, NON_MEDICAL_PHRASES } from './phrases/medicalPhrases';
-import {
-  BACK_REFERENCE_PHRASE,
-  FOLLOW_UP_PHRASES,
-  PHRASES_BY_INTENT,
-} from './phrases/phrasesByIntent';
-import { ORDINARY_WORDS } from './phrases/vocabulary';
-import { MAX_QUESTION_LENGTH } from './protocol';
+import { compilePhrase } from './language/compilePhrase';
+import { findIntent } from './language/findIntent';
+import { parseQuestion, type ParsedQuestion } from './language/parseQuestion';
+import { BACK_REFERENCE_PHRASES, FOLLOW_UP_PHRASES } from './phrases/phrasesByIntent';
 
-export interface Classification {
+export interface Classification extends ParsedQuestion {
   intent: Intent;
-  /** The runs and stations that the question names. */
-  segmentIndexes: number[];
-  /** A finish time that the question names: "sub 90". */
-  targetSec: number | null;
-  /** A time that the athlete wants to gain: "two minutes". */
-  gainSec: number | null;
-  /** The question as spelling-corrected stems, for `compilePhrase` predicates. */
-  stemText: string;
-}
-
-const WEIGHTS = { decisive: 8, strong: 4, moderate: 2, weak: 1 };
-const STRENGTHS = Object.keys(WEIGHTS) as (keyof IntentPhrases)[];
-/** Overlapping phrases of one intent add little, so that many hints do not beat a clear request. */
-const SUPPORTING_MATCH_SHARE = 0.2;
-const MAX_FOLLOW_UP_WORD_COUNT = 7;
-
-const RULES = PHRASES_BY_INTENT.map(([intent, phrases]) => ({
-  intent,
-  matchers: STRENGTHS.flatMap(strength =>
-    (phrases[strength] ?? []).map(phrase => ({
-      phrase,
-      weight: WEIGHTS[strength],
-      matches: compilePhrase(phrase),
-    })),
-  ),
-}));
-const MEDICAL_MATCHERS = MEDICAL_PHRASES.map(compilePhrase);
-const NON_MEDICAL_PATTERNS = NON_MEDICAL_PHRASES.map(compileSequence);
-const FOLLOW_UP_MATCHERS = FOLLOW_UP_PHRASES.map(compilePhrase);
-const hasBackReference = compilePhrase(BACK_REFERENCE_PHRASE);
-
-const correctSpelling = createSpellingCorrector([
-  ...[
-    ...MEDICAL_PHRASES,
-    ...RULES.flatMap(rule => rule.matchers.map(({ phrase }) => phrase)),
-  ].flatMap(listPhraseWords),
-  ...ORDINARY_WORDS,
-]);
-
-function isMedical(stemText: string): boolean {
-  const literalText = NON_MEDICAL_PATTERNS.reduce(
-    (text, pattern) => text.replace(pattern, ' IDIOM'),
-    stemText,
-  );
-  return MEDICAL_MATCHERS.some(matches => matches(literalText));
-}
-
-function findBestIntent(stemText: string): Intent {
-  const scores = RULES.map(({ intent, matchers }) => {
-    const [topWeight = 0, ...otherWeights] = matchers
-      .filter(({ matches }) => matches(stemText))
-      .map(({ weight }) => weight);
-    return { intent, score: topWeight + SUPPORTING_MATCH_SHARE * sum(otherWeights) };
-  }).filter(({ score }) => score > 0);
-  return maxBy(scores, ({ score }) => score)?.intent ?? 'unknown';
-}
-
-/**
- * Returns what `text` asks for. Wording about pain, injury or illness wins over every other intent.
- * With `previous`, a follow-up keeps the intent ("and the row?") or the subject ("how do I train
- * that?") of the question before it.
- */
-export function classifyQuestion(text: string, previous?: Classification): Classification {
-  const { text: markedText, ...times } = extractTimes(
-    normalizeText(text.slice(0, MAX_QUESTION_LENGTH)),
-  );
-  const words = splitWords(markedText).map(correctSpelling);
-  const stemText = toStemText(words);
-  const details = { ...times, stemText, segmentIndexes: findSegmentIndexes(stemText) };
-  if (isMedical(stemText)) {
-    return { ...details, intent: 'medical' };
-  }
-
-  const intent = findBestIntent(stemText);
-  if (previous === undefined) {
-    return { ...details, intent };
-  }
-
-  const isFollowUp =
-    words.length <= MAX_FOLLOW_UP_WORD_COUNT &&
-    FOLLOW_UP_MATCHERS.some(matches => matches(stemText));
-  const refersBack = details.segmentIndexes.length === 0 && hasBackReference(stemText);
-  return {
-    ...details,
-    intent: isFollowUp || refersBack ? continueIntent(intent, previous.intent, isFollowUp) : intent,
-    segmentIndexes: refersBack ? previous.segmentIndexes : details.segmentIndexes,
-    targetSec: details.targetSec ?? (isFollowUp || refersBack ? previous.targetSec : null),
-  };
 }
 
 /** The intents whose answer can be about one named segment. */
@@ -123,14 +17,48 @@ const SEGMENT_INTENTS: readonly Intent[] = [
   'benchmark',
   'training_advice',
   'technique',
+  'medical',
 ];
 
-function continueIntent(intent: Intent, previousIntent: Intent, isFollowUp: boolean): Intent {
-  if (previousIntent === 'medical') {
-    // "Can I train through it?" is still about the complaint.
-    return isFollowUp && intent !== 'segment_analysis' && intent !== 'unknown' ? intent : 'medical';
+const FOLLOW_UP_MATCHERS = FOLLOW_UP_PHRASES.map(compilePhrase);
+const BACK_REFERENCE_MATCHERS = BACK_REFERENCE_PHRASES.map(compilePhrase);
+
+/** "And the row?" or "what about 1:25?": the previous question with a new segment or time. */
+function replaceSubject(question: ParsedQuestion, previous: Classification): Classification {
+  if (question.segmentIndexes.length > 0) {
+    const intent = SEGMENT_INTENTS.includes(previous.intent) ? previous.intent : 'segment_analysis';
+    return { ...question, intent, targetSec: question.targetSec ?? previous.targetSec };
   }
-  const namesNewSegment = intent === 'segment_analysis' && SEGMENT_INTENTS.includes(previousIntent);
-  const namesNewTime = intent === 'target_feasibility' && previousIntent === 'pacing';
-  return isFollowUp && (namesNewSegment || namesNewTime) ? previousIntent : intent;
+  const keepsIntent = previous.intent === 'pacing' || previous.intent === 'benchmark';
+  return { ...question, intent: keepsIntent ? previous.intent : 'target_feasibility' };
+}
+
+/** "How do I train that?": a new question about the previous subject. */
+function inheritSubject(current: Classification, previous: Classification): Classification {
+  return {
+    ...current,
+    // "Can I race with it?" is still about the complaint.
+    intent: previous.intent === 'medical' ? 'medical' : current.intent,
+    segmentIndexes: previous.segmentIndexes,
+    targetSec: current.targetSec ?? previous.targetSec,
+  };
+}
+
+/**
+ * Returns what `text` asks for. Wording about pain, injury or illness wins over every other intent.
+ * `previous` is the classification of the question before, and resolves a follow-up.
+ */
+export function classifyQuestion(text: string, previous?: Classification): Classification {
+  const question = parseQuestion(text);
+  const { stemText, segmentIndexes } = question;
+  const current = { ...question, intent: findIntent(stemText) };
+  if (current.intent === 'medical') {
+    return current;
+  }
+  if (FOLLOW_UP_MATCHERS.some(matches => matches(stemText))) {
+    return replaceSubject(question, previous ?? { ...current, intent: 'unknown' });
+  }
+  const refersBack =
+    segmentIndexes.length === 0 && BACK_REFERENCE_MATCHERS.some(matches => matches(stemText));
+  return previous && refersBack ? inheritSubject(current, previous) : current;
 }

@@ -1,47 +1,36 @@
+import { minBy } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 
+import { ORDINARY_WORDS, SPELLING_KEYWORDS } from '../phrases/spellingKeywords';
 import { stemWord } from './compilePhrase';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
-function sortLetters(word: string): string {
-  return [...word].sort().join('');
+function isAnagram(word: string, keyword: string): boolean {
+  return [...word].sort().join('') === [...keyword].sort().join('');
 }
 
-/** Counts two swapped letters as one edit. */
-function countEdits(word: string, candidate: string): number {
-  const editCount = distance(word, candidate);
-  return editCount === 2 && sortLetters(word) === sortLetters(candidate) ? 1 : editCount;
-}
-
-/** Short words have too many correct neighbors ("rain", "pain") to allow more than a swap. */
-function getAllowedEditCount(word: string, candidate: string): number {
-  if (Math.min(word.length, candidate.length) >= MIN_LENGTH_FOR_TWO_EDITS) {
-    return 2;
+/** Two swapped letters are two edits. Short words have too many neighbors for any other typo. */
+function isTypoOf(word: string, keyword: string): boolean {
+  const editCount = word[0] === keyword[0] ? distance(word, keyword) : Infinity;
+  if (editCount === 2) {
+    return (
+      isAnagram(word, keyword) || Math.min(word.length, keyword.length) >= MIN_LENGTH_FOR_TWO_EDITS
+    );
   }
-  const isLongEnough = candidate.length >= MIN_LENGTH_FOR_ONE_EDIT && word.length >= 4;
-  return isLongEnough || sortLetters(word) === sortLetters(candidate) ? 1 : 0;
+  return editCount === 1 && keyword.length >= MIN_LENGTH_FOR_ONE_EDIT;
 }
 
-/** Returns a function that maps a misspelled word to the nearest word of `vocabulary`. */
-export function createSpellingCorrector(vocabulary: readonly string[]): (word: string) => string {
-  const knownStems = new Set(vocabulary.map(stemWord));
-  const candidates = [...new Set(vocabulary.flatMap(word => [word, `${word}s`, toGerund(word)]))];
+/** Returns a function that corrects a typo of a keyword, and leaves `knownWords` as they are. */
+export function createSpellingCorrector(knownWords: readonly string[]): (word: string) => string {
+  const knownStems = new Set([...knownWords, ...ORDINARY_WORDS].map(stemWord));
 
   return word => {
     if (!/^[a-z]{4,}$/.test(word) || knownStems.has(stemWord(word))) {
       return word;
     }
-    const [nearest] = candidates
-      .filter(candidate => candidate[0] === word[0])
-      .map(candidate => ({ candidate, editCount: countEdits(word, candidate) }))
-      .filter(({ candidate, editCount }) => editCount <= getAllowedEditCount(word, candidate))
-      .sort((first, second) => first.editCount - second.editCount);
-    return nearest?.candidate ?? word;
+    const keywords = SPELLING_KEYWORDS.filter(keyword => isTypoOf(word, keyword));
+    return minBy(keywords, keyword => distance(word, keyword)) ?? word;
   };
-}
-
-function toGerund(word: string): string {
-  return `${word.replace(/e$/, '')}ing`;
 }

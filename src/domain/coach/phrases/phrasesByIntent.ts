@@ -11,30 +11,38 @@ import {
   weakestSegments,
 } from './raceReviewPhrases';
 
-/** The earlier intent wins a tie, so narrow topics come first. */
-export const PHRASES_BY_INTENT: readonly (readonly [Intent, IntentPhrases])[] = [
-  ['heart_rate', heartRate],
-  ['transitions', transitions],
-  ['run_fatigue', runFatigue],
-  ['race_day', raceDay],
-  ['technique', technique],
-  ['strongest_segments', strongestSegments],
-  ['benchmark', benchmark],
-  ['pacing', pacing],
-  ['race_comparison', raceComparison],
-  ['trend', trend],
-  ['target_feasibility', targetFeasibility],
-  ['weakest_segments', weakestSegments],
-  ['training_advice', trainingAdvice],
-  ['segment_analysis', segmentAnalysis],
-  ['unknown', unknown],
-];
+export const PHRASES_BY_INTENT: readonly (readonly [Exclude<Intent, 'medical'>, IntentPhrases])[] =
+  [
+    ['heart_rate', heartRate],
+    ['transitions', transitions],
+    ['run_fatigue', runFatigue],
+    ['race_day', raceDay],
+    ['technique', technique],
+    ['strongest_segments', strongestSegments],
+    ['benchmark', benchmark],
+    ['pacing', pacing],
+    ['race_comparison', raceComparison],
+    ['trend', trend],
+    ['target_feasibility', targetFeasibility],
+    ['weakest_segments', weakestSegments],
+    ['training_advice', trainingAdvice],
+    ['segment_analysis', segmentAnalysis],
+    ['unknown', unknown],
+  ];
 
-/** Openings that continue the previous question with a new subject: "and the row?". */
+const FOLLOW_UP_OPENING =
+  '^ ok|okay|thanks|cool|right|so? and? and|what_about|how_about|same_for|now';
+
+/** Questions that hold nothing but a new segment or time: "and the row?". */
 export const FOLLOW_UP_PHRASES = [
-  '^ ok|okay|thanks|cool|right|so? and|what_about|how_about|same_for|same_with|now|also',
-  'instead|then|too $',
+  `${FOLLOW_UP_OPENING} on|for? my? {station} erg|carry|lunges|broad_jumps? then|instead|too? $`,
+  `${FOLLOW_UP_OPENING} on|for? my? run_NUMBER $`,
+  `${FOLLOW_UP_OPENING} for? sub|under? TIME then|instead? $`,
 ];
 
-/** Words that point back at the previous subject: "how do I train that?". */
-export const BACK_REFERENCE_PHRASE = 'it|that|them|those|this $';
+/** Wording that points back at the previous subject: "how do I train that?". */
+export const BACK_REFERENCE_PHRASES = [
+  'it|that|them|those|this|there faster|better|then|again? $',
+  '^ is|are|was|were|will|does it|that|they|those',
+  '^ ... can|should i still',
+];

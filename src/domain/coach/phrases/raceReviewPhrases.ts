@@ -2,11 +2,17 @@ import type { IntentPhrases } from './IntentPhrases';
 
 export const weakestSegments: IntentPhrases = {
   decisive: [
+    '{what} ... am|is|are ... weakest|worst|slowest|weakness',
+    '{what} ... {lose} most',
+    '{what} ... cost me most',
     '^ ... {what} ... weakest|worst|weakness|weak_link|weak_spot $',
     'rank|list|order|sort ... station|segments|weaknesses ... worst|weakest',
   ],
   strong: [
-    'weakest|weakness|weak_link|weak_spot|weak_point|weak_area|weak_station|limiter|bottleneck|kryptonite|nemesis|downfall|hanging_fruit|bang_for',
+    '{what} ... work|focus ... first|most|biggest',
+    'sabotage|ruin|wreck|kill ... my time|finish|race|result',
+    'stand out ... bad',
+    'underperform|lagging|weakest|weakness|weak_link|weak_spot|weak_point|weak_area|weak_station|limiting_factor|achilles_heel|bottleneck|kryptonite|nemesis|downfall|hanging_fruit|bang_for',
     'worst|slowest|poorest|problem|bad|weaker {part}|at',
     'where ... {lose} ... time|minutes|seconds|most|ground|AMOUNT',
     'where ... {gain} ... time|minutes|seconds|most|AMOUNT',
@@ -15,9 +21,10 @@ export const weakestSegments: IntentPhrases = {
     '{what} ... cost|hold|held|drag|let|slow|kill|sink|ruin|hurt|tank|wreck me|my',
     'which|what ... {part} ... cost|{lose}|suck|behind|fix|blame|problem|most_work|attention|struggle|holding|letting',
     '{what} ... i ... bad|rubbish|terrible|awful|crap|shit|suck|worst|weak at|on',
-    'biggest|main|largest|easiest|quickest|cheapest|most|top|easy|quick|free ... loss|losses|leak|sink|gains|wins|problem|opportunity|room|savings|flaw|issue|drain',
+    'biggest|bigger|main|largest|easiest|quickest|cheapest|most|top|easy|quick|free ... loss|losses|leak|sink|gains|wins|problem|opportunity|room|savings|flaw|issue|drain',
     '{lose} most|all time',
-    'room for|to improve',
+    'room|area|scope for|to|of improve',
+    '{what} ... stopping|keeping|preventing me',
     'time on table',
     'needs most? work|fixing|attention',
     '{what} ... should|do ... fix|prioritize|prioritise',
@@ -30,7 +37,7 @@ export const weakestSegments: IntentPhrases = {
     'what went wrong',
     '{gain} ... AMOUNT',
     '{lose} ... time',
-    'holding|letting|dragging me back|down',
+    'holding|letting|dragging|slowing me|my_time back|down',
     'worst',
   ],
   weak: [
@@ -43,13 +50,17 @@ export const weakestSegments: IntentPhrases = {
 
 export const strongestSegments: IntentPhrases = {
   decisive: [
+    'strongest',
     'strongest|strengths_are|my_strengths $',
     '{what}|any|anything|anywhere ... i ... good|best|great|strong|decent|excel|shine at|in',
-    'where|which|what ... i ... beat|outperform|ahead|above|excel|shine|crush|smash|dominate & {peers}|average',
+    'where|which ... i ... beat|outperform|ahead|above|excel|shine|crush|smash|dominate|better|fastest|faster & {peers}|average',
   ],
   strong: [
-    'strongest|superpower|forte|weapon|strong_suit|strong_point|strong_station|strong_area|standout|stand_out|bright_spot|good_news|positives_from|bragging|proud',
-    'my biggest|main|greatest|top|key|real? strengths|asset|edge|advantage',
+    'best|good|top bits|parts',
+    'i am ... quick|fast|elite|good & part|anywhere|station|where',
+    '{what} is good $',
+    'strongest|superpower|my_forte|bread_and_butter|weapon|strong_suit|strong_point|strong_station|strong_area|standout|stand_out|bright_spot|good_news|any_positives|bragging|proud',
+    'my biggest|bigger|main|greatest|top|key|real? strengths|asset|edge|advantage',
     'my best|top|fastest|better|good NUMBER|two|three? {part}|discipline',
     'best|top NUMBER|two|three? station|segment|discipline',
     'where|which|what ... i ... excel|shine|ahead|crush|smash|dominate|nail|outperform|overtake|killing_it|edge|advantage',
@@ -57,14 +68,19 @@ export const strongestSegments: IntentPhrases = {
     '{what}|anything|something ... went|go|do|did|doing well|right|best',
     'which|what ... {part} ... best|good|strong|fastest',
     'where am i best|good|strong|fast|fastest|quickest',
-    'good at $',
+    'working well',
+    'good at anything? $',
     'not need to work|worry',
     'tell|give me something good|positive|nice',
   ],
-  moderate: ['^ strengths|positives $', 'any strengths|positives', 'best at'],
+  moderate: ['^ strengths|positives $', 'any strengths', 'best at'],
 };
 
 export const segmentAnalysis: IntentPhrases = {
+  decisive: [
+    'am|did|do i ... {lose} ... on|at|in ... {station}',
+    '^ is|are|was|were ... {station} ... weakness|weak|strength|problem|holding|costing',
+  ],
   strong: [
     'how {be}|did|does|do my ... {station}',
     'how did i do|go|get_on|perform ... {station}',
@@ -87,6 +103,8 @@ export const segmentAnalysis: IntentPhrases = {
 
 export const runFatigue: IntentPhrases = {
   decisive: [
+    'slower|slow|worse ... each|every {run}|round',
+    '{run} ... start slowing',
     'run|running fatigue|fade|decay|degradation|drop_off|dropoff|drift|slowdown',
     '{run}|pace & fade|fatigue|drop_off|dropoff|tail_off|fall_off|fell_off|deteriorate|decay|degrade',
     'first|early|opening ... {run}|four|4|half ... {versus}|than|and|to ... last|final|later|late|second_half|back_half & {run}',
@@ -96,8 +114,10 @@ export const runFatigue: IntentPhrases = {
   ],
   strong: [
     'fade|fatigue|drop_off|dropoff|tail_off|slowdown|gas_out|gassed|run_out_of_gas|run_out_of_steam|hit_wall|bonk|fall_apart|fell_apart|positive_split',
-    '{run}|pace|legs|i ... slow|slower|die|died|dying|dead|drop|crawl|shuffle|tank|crash|collapse|worse|gone|blow_up|blew_up|suffer|heavy|jelly|cooked|tired & {late}',
-    '{run} ... get|got|become ... slower|worse',
+    '{run}|pace|legs|i ... slow|slower|die|died|dying|dead|drop|crawl|shuffle|tank|crash|collapse|worse|gone|give_out|blow_up|blew_up|suffer|heavy|jelly|cooked|tired & {late}',
+    '{run} ... get|got|become|much ... slower|worse',
+    'stations ... wreck|ruin|kill|affect|take ... running',
+    '{run} ... creep|start_to_drop|start_to_slow',
     'slow|slowing down & {run}|{late}|much|race',
     '{run}|pace ... slow|slower|die|drop|tank|suffer|heavy|fall ... after|off|as',
     '{run} ... consistent|consistency|even|steady|hold_up|held_up|stay_same',
@@ -108,32 +128,38 @@ export const runFatigue: IntentPhrases = {
     'nothing left',
   ],
   moderate: ['{late} & {run}', 'tired|endurance|stamina|die|dying|blow_up|blew_up'],
-  weak: ['{run} & slow|slower'],
 };
 
 export const heartRate: IntentPhrases = {
-  decisive: ['heart|heartrate|heartbeat|hr|bpm|pulse|hrmax|maxhr|ticker|beats_per'],
+  decisive: ['my ticker'],
+  topic: ['heart|heartrate|heartbeat|hr|bpm|pulse|hrmax|maxhr|beats_per'],
   strong: [
-    'redline|red_line|red_zone|in_red|hrv|chest_strap',
-    'zone NUMBER|two|three|four|five',
+    'threshold|anaerobic|redline|red_line|red_zone|in_red|hrv|chest_strap',
+    'zone 1|3|4|5|three|four|five',
     'what|which|my zones',
     'z2|z3|z4|z5',
   ],
-  moderate: ['how hard ... i ... work|push|going', 'effort_level|intensity|maxed_out|maxing_out'],
+  moderate: [
+    'zones',
+    'how hard ... i ... work|push|going',
+    'effort_level|intensity|maxed_out|maxing_out',
+  ],
 };
 
 export const transitions: IntentPhrases = {
+  topic: ['transition|roxzone|rox_zone'],
   decisive: [
-    'transition|roxzone|rox_zone|rox|rockzone|rock_zone|changeover|change_over',
+    'rox|rockzone|rock_zone|changeover|change_over',
     'time|long|slow|walk|faff|dawdle|rest|seconds|minutes ... between ... station|runs|exercises|segments',
   ],
   strong: [
     'between stations|exercises|runs_and|run_and',
     'in and out',
+    'before|after ... each|every station',
     'into|in_to|to and out|from of? stations',
     'from ... run ... to ... station',
     'dead time',
-    'faff|dawdle|standing_around|walking_around|entering|exiting',
+    'faff|dawdle|standing_around|walking_around|entering_and',
   ],
   moderate: ['in between', 'water|aid|drink station|stop|table'],
 };

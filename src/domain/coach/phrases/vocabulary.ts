@@ -13,7 +13,7 @@ export const STATION_ALIASES: Record<StationCode, string> = {
 };
 
 export const SLED_ALIASES = 'sled|sledge';
-export const ERG_ALIASES = 'ergs|machines';
+export const ERG_ALIASES = 'ergs';
 
 /** Phrases refer to a class as `{name}`. */
 export const WORD_CLASSES: Record<string, string> = {
@@ -28,7 +28,7 @@ export const WORD_CLASSES: Record<string, string> = {
   versus: 'compare|comparison|vs|versus|against|stack_up|measure_up|relative|side_by_side|next_to',
   previous: 'previous|prior|before|earlier|first|debut|pb|pr|personal_best|old|other',
   peers:
-    'others|everyone|everybody|people|athletes|competitors|racers|finishers|field|peers|men|women|guys|girls|ladies|blokes|males|females|man|woman|guy|bloke|folks|pack|elites|pros|someone|rest_of',
+    'others|everyone|everybody|people|athletes|competitors|racers|field|peers|men|women|guys|girls|ladies|blokes|males|females|man|woman|guy|bloke|folks|elite_athletes|pros|rest_of',
   better: 'better|faster|quicker|fitter|stronger|improve|progress',
   changed: 'better|faster|quicker|fitter|stronger|slower|worse|improve|dropping|down|up',
   lose: 'lose|lost|loose|losing|bleed|leak|waste|drop|hemorrhage|haemorrhage|give_away|give_up|throw_away|leave|shed|ship',
@@ -92,7 +92,6 @@ export const WORD_REPLACEMENTS: Record<string, string> = {
   wks: 'weeks',
   tmrw: 'tomorrow',
   tmr: 'tomorrow',
-  yo: 'year old',
   yr: 'year',
   yrs: 'years',
   hart: 'heart',
@@ -117,11 +116,5 @@ export const WORD_REPLACEMENTS: Record<string, string> = {
 /** Dropped from questions, so that phrases need not allow for them. */
 export const FILLER_WORDS = new Set(
   `the a an really actually just exactly please pls plz honestly basically literally currently
-  usually always generally very even ever absolutely totally completely roughly lol`.split(/\s+/),
-);
-
-/** Correct words that are one edit away from a word in the phrases. */
-export const ORDINARY_WORDS = `switch fewer couch coach paint strange straight short sport store
-  shore thing think there these those while whole would world might right sleek stuck stick`.split(
-  /\s+/,
+  usually always generally very ever absolutely totally completely roughly lol`.split(/\s+/),
 );
