@@ -1,5 +1,6 @@
 import type { HapticPattern, Haptics } from '../../src/services/Haptics';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { createEmitter } from './emitter';
 
 interface FakeHaptics extends Haptics {
   /** Every pattern played so far, oldest first. */
@@ -9,16 +10,13 @@ interface FakeHaptics extends Haptics {
 
 export function createFakeHaptics(): FakeHaptics {
   const patterns: HapticPattern[] = [];
-  const listeners = new Set<(pattern: HapticPattern) => void>();
+  const { subscribe, emit } = createEmitter<[HapticPattern]>();
   return {
     patterns,
     play(pattern) {
       patterns.push(pattern);
-      listeners.forEach(listener => listener(pattern));
+      emit(pattern);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

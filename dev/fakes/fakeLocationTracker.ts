@@ -4,6 +4,7 @@ import type { Clock } from '../../src/services/Clock';
 import type { LocationTracker } from '../../src/services/LocationTracker';
 import type { PermissionState } from '../../src/services/PermissionState';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { createEmitter } from './emitter';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -18,17 +19,13 @@ interface FakeLocationTracker extends LocationTracker {
 }
 
 export function createFakeLocationTracker(clock: Clock): FakeLocationTracker {
-  const listeners = new Set<(fixes: readonly LocationFix[]) => void>();
+  const { subscribe, emit: emitFixes } = createEmitter<[readonly LocationFix[]]>();
   let permission: PermissionState = 'granted';
   let permissionAnswer: PermissionState = 'granted';
   let paceSecPerKm: number | null = null;
   let latitude = 0;
   let lastFixAtMs = 0;
   let cancelInterval: Unsubscribe | null = null;
-
-  function emitFixes(fixes: readonly LocationFix[]) {
-    listeners.forEach(listener => listener(fixes));
-  }
 
   /** Emits every fix that is due: a fast clock passes several seconds between callbacks. */
   function emitDueFixes() {
@@ -62,10 +59,7 @@ export function createFakeLocationTracker(clock: Clock): FakeLocationTracker {
       cancelInterval?.();
       cancelInterval = null;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     setPermission(value) {
       permission = value;
     },

@@ -1,5 +1,6 @@
 import type { Speaker } from '../../src/services/Speaker';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { createEmitter } from './emitter';
 
 interface FakeSpeaker extends Speaker {
   /** Every text spoken so far, oldest first. */
@@ -11,7 +12,7 @@ interface FakeSpeaker extends Speaker {
 /** An utterance lasts until `stop`. */
 export function createFakeSpeaker(): FakeSpeaker {
   const spokenTexts: string[] = [];
-  const listeners = new Set<(text: string) => void>();
+  const { subscribe, emit } = createEmitter<[string]>();
   let isSpeaking = false;
   return {
     spokenTexts,
@@ -19,14 +20,11 @@ export function createFakeSpeaker(): FakeSpeaker {
     speak(text) {
       isSpeaking = true;
       spokenTexts.push(text);
-      listeners.forEach(listener => listener(text));
+      emit(text);
     },
     stop() {
       isSpeaking = false;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -171,7 +171,6 @@ export function createLiveTimerStore(
       scheduleTick();
       await Promise.all([persistActivity(), syncTracking()]);
     },
-    retryWrite: persistActivity,
     async requestLocationPermission() {
       // syncTracking reads the answer, and reports a failure as `unavailable`.
       await Promise.allSettled([locationTracker.requestPermission()]);

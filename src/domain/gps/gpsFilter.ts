@@ -2,7 +2,12 @@ import { clamp, median } from 'es-toolkit/math';
 
 import { getDistanceM, interpolateCoordinates, type Coordinates } from './coordinates';
 import type { LocationFix } from './locationFix';
-import { appendInterval, getWindowPaceSecPerKm, type PaceWindow } from './paceWindow';
+import {
+  appendInterval,
+  getWindowPaceSecPerKm,
+  type Interval,
+  type PaceWindow,
+} from './paceWindow';
 
 // Summing the distances between 1 Hz positions with 5 m of noise overstates a run severalfold.
 // The filter integrates Doppler speed instead, and falls back to smoothed positions without it.
@@ -28,6 +33,8 @@ export interface GpsFilter {
   smoothedPosition: Coordinates;
   /** The smoothed position and the time up to which distance has been counted. */
   anchor: { position: Coordinates; timestampMs: number };
+  /** False while the smoothed position rebuilds its lag, which would read as a slower pace. */
+  isLagSteady: boolean;
   recentSpeedsMps: readonly number[];
   paceWindow: PaceWindow;
 }
@@ -42,7 +49,14 @@ interface GpsUpdate {
 function startFilter(fix: LocationFix): GpsUpdate {
   const anchor = { position: fix, timestampMs: fix.timestampMs };
   return {
-    filter: { lastFix: fix, smoothedPosition: fix, anchor, recentSpeedsMps: [], paceWindow: [] },
+    filter: {
+      lastFix: fix,
+      smoothedPosition: fix,
+      anchor,
+      isLagSteady: false,
+      recentSpeedsMps: [],
+      paceWindow: [],
+    },
     distanceM: 0,
     paceSecPerKm: null,
   };
@@ -68,22 +82,28 @@ function getFilteredSpeedMps(recentSpeedsMps: readonly number[]): number | null 
 }
 
 /** Returns the movement since the anchor, or null while there is none to count. */
-function measureMovement(filter: GpsFilter, speedMps: number | null, intervalSec: number) {
+function measureMovement(
+  filter: GpsFilter,
+  speedMps: number | null,
+  intervalSec: number,
+): Interval | null {
   if (speedMps !== null && speedMps > 0 && intervalSec <= MAX_IDLE_SEC) {
-    return { durationSec: intervalSec, distanceM: speedMps * intervalSec };
+    return { source: 'speed', durationSec: intervalSec, distanceM: speedMps * intervalSec };
   }
   const distanceM = getDistanceM(filter.anchor.position, filter.smoothedPosition);
   const durationSec = (filter.lastFix.timestampMs - filter.anchor.timestampMs) / 1000;
-  return distanceM >= MIN_DISPLACEMENT_M ? { durationSec, distanceM } : null;
+  return distanceM >= MIN_DISPLACEMENT_M ? { source: 'position', durationSec, distanceM } : null;
 }
 
 function advanceFilter(previous: GpsFilter, fix: LocationFix, intervalSec: number): GpsUpdate {
   const smoothing = 1 - Math.exp(-intervalSec / SMOOTHING_TIME_CONSTANT_SEC);
+  const isGap = intervalSec > MAX_FIX_INTERVAL_SEC;
   const isIdle = fix.timestampMs - previous.anchor.timestampMs > MAX_IDLE_SEC * 1000;
   const filter: GpsFilter = {
     lastFix: fix,
     smoothedPosition: interpolateCoordinates(previous.smoothedPosition, fix, smoothing),
     anchor: previous.anchor,
+    isLagSteady: previous.isLagSteady && !isGap,
     recentSpeedsMps:
       fix.speedMps === null
         ? []
@@ -95,9 +115,11 @@ function advanceFilter(previous: GpsFilter, fix: LocationFix, intervalSec: numbe
   const movement = measureMovement(filter, speedMps, intervalSec);
   if (movement !== null) {
     filter.anchor = { position: filter.smoothedPosition, timestampMs: fix.timestampMs };
-    if (intervalSec <= MAX_FIX_INTERVAL_SEC && movement.durationSec <= MAX_IDLE_SEC) {
+    const isReliable = movement.source === 'speed' ? !isGap : filter.isLagSteady && !isIdle;
+    if (isReliable) {
       filter.paceWindow = appendInterval(filter.paceWindow, movement);
     }
+    filter.isLagSteady = !isGap;
   }
   return {
     filter,

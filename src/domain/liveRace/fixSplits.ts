@@ -5,7 +5,7 @@ import type { Race, Segment } from '../schemas/race';
 import { COURSE_STEPS, type CourseStep, type StepRole } from './courseSteps';
 import { findRaceProblem } from './raceProblem';
 
-type TimedRace = Pick<Race, 'segments' | 'totalSec'>;
+export type TimedRace = Pick<Race, 'segments' | 'totalSec'>;
 
 /** The stretch of a race between two boundaries. */
 export interface Lap {

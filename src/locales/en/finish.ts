@@ -3,8 +3,7 @@ export const finish = {
   share: 'Share',
   headline: {
     personalBest: 'New personal best',
-    first: 'Your first race',
-    finished: 'Race finished',
+    competition: 'Race finished',
     simulation: 'Simulation finished',
     endedEarly: 'Ended early',
     needsCheck: 'Check your splits',
@@ -12,10 +11,7 @@ export const finish = {
   versusPersonalBest: 'vs personal best',
   versusTarget: 'vs target',
   averageHeartRate: 'Avg heart rate',
-  category: 'Division',
-  faster: 'Faster',
-  slower: 'Slower',
-  even: 'Even',
+  directions: { faster: 'Faster', slower: 'Slower', even: 'Level' },
   losses: {
     title: 'Where the time went',
     reference: {
@@ -47,16 +43,23 @@ export const finish = {
   writeFailed: 'This race isn’t stored on your phone yet. Keep the app open until it’s saved.',
   fix: {
     title: 'Fix splits',
-    intro: 'Pressed early or late? Pick the split that ended at the wrong moment.',
+    intro:
+      'Pressed early or late? Pick the split that looks wrong and move time to or from its neighbor.',
     total: 'Total stays {{time}}',
     laps: { entry: 'Into zone {{round}}', exit: 'Out of zone {{round}}', unassigned: 'Teammates' },
     estimated: 'Estimated',
     outOfRange: 'Check this',
     estimatedNote: 'A split you change is marked as estimated and can’t set a personal best.',
-    shift: '{{sign}}{{seconds}} s',
-    endEarlier: 'End {{seconds}} s earlier',
-    endLater: 'End {{seconds}} s later',
+    boundary: 'Press to move',
+    boundaries: { start: 'Move its start', end: 'Move its end' },
+    shift: '{{sign}}{{seconds}}\u00a0s',
+    earlier: '{{seconds}} seconds earlier',
+    later: '{{seconds}} seconds later',
+    range: 'Enter a time from 0:00 to {{time}}.',
     apply: 'Apply changes',
-    missing: 'This race has no splits to fix.',
+    empty: {
+      title: 'No splits to fix',
+      message: 'It takes two timed splits to move time between.',
+    },
   },
 } as const;

@@ -9,7 +9,6 @@ export const liveRace = {
     finishLine: 'finish line',
     target: 'Target {{time}}',
     targetInline: 'target {{time}}',
-    handover: 'Tap at the handover',
   },
   speech: {
     step: '{{step}}.',
@@ -29,6 +28,7 @@ export const liveRace = {
   advance: {
     enterZone: 'Enter zone',
     start: 'Start {{step}}',
+    startRun: 'Start run',
     stationDone: 'Station done',
     handOver: 'Hand over',
     takeOver: 'Take over',
@@ -36,8 +36,6 @@ export const liveRace = {
     summary: 'See summary',
   },
   finished: 'Finished',
-  raceClock: 'Race clock',
-  stepClock: 'Segment time',
   progress: 'Step {{step}} of {{stepCount}}',
   delta: {
     seconds: 's',
@@ -59,6 +57,7 @@ export const liveRace = {
   menu: {
     title: 'The clock is still running',
     missedPress: 'I missed a press',
+    missedPressHint: 'Moves on to {{step}} and estimates the split',
     end: 'End race',
     discard: 'Discard race',
   },
@@ -80,9 +79,9 @@ export const liveRace = {
       'Splitline uses your location only while the timer runs, for pace and distance. Your route is never stored. The timer works without it.',
     allow: 'Use location',
     skip: 'Start without it',
-    off: 'Location is off, so there’s no live pace. The timer works as usual.',
+    off: 'Location is off: no live pace, but timing works.',
     notificationTitle: 'Splitline is timing you',
     notificationBody: 'Pace and distance keep updating while the screen is locked.',
   },
-  writeFailed: 'Your progress isn’t being saved. Keep the app open.',
+  writeFailed: 'Can’t save your progress. Keep the app open.',
 } as const;
