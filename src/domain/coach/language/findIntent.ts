@@ -18,7 +18,7 @@ const SUPPORTING_MATCH_SHARE = 0.2;
 /** A close resemblance to an intent's examples (about 0.25) counts like a strong phrase. */
 const SIMILARITY_WEIGHT = 25;
 /** Below this, a question shares only filler with the examples. */
-const MIN_SCORE = 2.5;
+const MIN_SCORE = 3;
 
 const MEDICAL_MATCHERS = MEDICAL_PHRASES.map(compilePhrase);
 const NON_MEDICAL_PATTERNS = NON_MEDICAL_PHRASES.map(compileSequence);

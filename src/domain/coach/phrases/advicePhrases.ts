@@ -90,7 +90,7 @@ export const raceDay: IntentPhrases = {
 export const unknown: IntentPhrases = {
   decisive: [
     'subscription|refund|password|login|log_in|sign_in|account|billing|invoice|export|sync|bluetooth|app|dark_mode|notifications|strava',
-    'weather|joke|poem|recipe|movie|film|song|playlist|netflix|bitcoin|crypto|stocks|election|president|homework|translate|python|javascript|email|capital_of|restaurant|pizza|flight|tickets|taxes|laptop|printer|car|phone',
+    'weather|joke|poem|recipe|movie|film|song|playlist|netflix|bitcoin|crypto|stocks|election|president|homework|translate|python|javascript|email|capital_of|restaurant|pizza|flight|tickets|taxes|laptop|printer|horoscope|credit|park|car|phone',
     'football|soccer|basketball|tennis|golf|cricket|rugby|nba|nfl|world_cup|super_bowl|premier_league|world_record|who_won',
     'ignore ... instructions',
   ],

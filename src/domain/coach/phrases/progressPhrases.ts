@@ -2,6 +2,7 @@ import type { IntentPhrases } from './IntentPhrases';
 
 export const raceComparison: IntentPhrases = {
   decisive: [
+    'quicker|faster|slower|better|worse in|at ... or',
     '{versus}|difference|differ|between|changed|change ... two|2|both ... {race}',
     'last|latest|recent|this|second ... {race}|one & {versus}|than|difference|differ ... {previous}|one_before',
     '{versus}|than ... my? last|previous|first|best {race}|time|one|year',
@@ -98,6 +99,7 @@ export const targetFeasibility: IntentPhrases = {
     'TIME|goal|target & realistic|unrealistic|achievable|doable|feasible|attainable|reachable|possible|ambitious|within_reach|out_of_reach|in_reach|on_cards|delusional|dreaming|pipe_dream|kidding|crazy|stretch|chance|odds|likely',
   ],
   strong: [
+    'am i on|heading|set for',
     'what do you think i will',
     'my ceiling|potential',
     'can|could|will|would i ... TIME',

@@ -50,12 +50,14 @@ export const weakestSegments: IntentPhrases = {
 
 export const strongestSegments: IntentPhrases = {
   decisive: [
+    'rank|list|order|sort ... station|segments ... best',
     'strongest',
     'strongest|strengths_are|my_strengths $',
     '{what}|any|anything|anywhere ... i ... good|best|great|strong|decent|excel|shine at|in',
     'where|which ... i ... beat|outperform|ahead|above|excel|shine|crush|smash|dominate|better|fastest|faster & {peers}|average',
   ],
   strong: [
+    '{part} ... solid|sorted|dialed|dialled|suits_me|fine_already|already_good',
     'best|good|top bits|parts',
     'i am ... quick|fast|elite|good & part|anywhere|station|where',
     '{what} is good $',
@@ -82,6 +84,7 @@ export const segmentAnalysis: IntentPhrases = {
     '^ is|are|was|were ... {station} ... weakness|weak|strength|problem|holding|costing',
   ],
   strong: [
+    '^ how {be} my run|stations $',
     'how {be}|did|does|do my ... {station}',
     'how did i do|go|get_on|perform ... {station}',
     'how long|fast|slow|quick|bad|good did|was|were|does|is|are ... {station}',
