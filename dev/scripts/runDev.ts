@@ -15,7 +15,8 @@ runMain(async () => {
     .then(emulators => emulators.ready)
     .then(
       () => console.log(`The Firebase emulators are ready on ${host}.`),
-      (error: Error) => console.warn(`${error.message}\nThe app runs for guests only.`),
+      (error: Error) =>
+        console.warn(`${error.message}\nWithout emulators the app runs for guests only.`),
     );
   try {
     const expoArguments = [...EXPO_ARGUMENTS, ...process.argv.slice(2)];

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -16,13 +18,27 @@ const CLI_ARGUMENTS = [
 ];
 
 export interface Emulators {
-  /** Rejects when the emulators exit before they are ready. */
+  /** Rejects when the emulators fail before they are ready. */
   ready: Promise<void>;
   stop(): Promise<void>;
 }
 
+/** A second start on the same ports would replace the files of the running emulators. */
+async function assertPortIsFree({ host, basePort }: EmulatorAddress) {
+  const server = createServer().listen(basePort, host);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    throw new Error(`Cannot start the Firebase emulators. Are they running? ${String(error)}`, {
+      cause: error,
+    });
+  }
+  await once(server.close(), 'close');
+}
+
 /** Starts the Auth, Firestore and Functions emulators, and rebuilds the functions on each edit. */
 export async function startEmulators(address: EmulatorAddress): Promise<Emulators> {
+  await assertPortIsFree(address);
   const { directory, environment } = writeEmulatorProject(address);
   const build = await createBuildContext(
     getBuildOptions(
@@ -50,7 +66,9 @@ export async function startEmulators(address: EmulatorAddress): Promise<Emulator
       reject(new Error(`Cannot run the Firebase CLI (see README.md): ${error.message}`));
     });
     cli.once('close', exitCode => {
-      reject(new Error(`The Firebase emulators exited with code ${exitCode}: see ${logPath}`));
+      if (!cli.killed) {
+        reject(new Error(`The Firebase emulators exited with code ${exitCode}: see ${logPath}`));
+      }
     });
   });
 

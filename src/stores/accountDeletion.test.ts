@@ -4,6 +4,7 @@ import {
   waitForBackgroundWork,
   type FakeDevice,
 } from '../../test/signedInDevice';
+import { i18n } from '../locales/i18n';
 import { BackendError, type BackendErrorCode } from '../services/BackendError';
 import { MAX_DELAY_MS } from '../sync/backoff';
 
@@ -131,4 +132,13 @@ it('leaves the account alone after a sign-out', async () => {
   await device.stores.account.deleteAllData();
 
   expect(device.services.backend.requests).not.toContain('deleteAccountData');
+});
+
+it("tells a guest when the phone's storage cannot be erased", async () => {
+  await device.stores.account.signOut();
+  device.services.keyValueStore.setFailure('write');
+
+  await device.stores.account.deleteAllData();
+
+  expect(device.services.toast.messages).toContain(i18n.t('account.deletion.failed'));
 });

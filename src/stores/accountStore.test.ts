@@ -98,7 +98,7 @@ describe('signIn', () => {
       expect(device.services.keyValueStore.values).toEqual(storedValues);
     });
 
-    it(`shows ${toasts.length} toast(s)`, async () => {
+    it('shows a toast only for a failure', async () => {
       const device = await startGuestDevice();
       arrange(device);
 

@@ -5,7 +5,8 @@ import type { RecordEntry } from '../storage/recordRepository';
 import { isCurrentEntry, listPendingEntries } from './syncQueue';
 import { throwIfAborted, type SyncRun } from './SyncRun';
 
-export const BATCH_SIZE = 100;
+/** About 600 kB of races, which a slow connection uploads within the request timeout. */
+export const BATCH_SIZE = 50;
 
 /** Returns false when the server refuses the batch; rejects on any other failure. */
 async function pushBatch(run: SyncRun, entries: readonly RecordEntry[]): Promise<boolean> {

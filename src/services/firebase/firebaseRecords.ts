@@ -19,6 +19,9 @@ import {
 import type { PageQuery, RemoteDocument, RemoteRecords } from '../Backend';
 import { runRequest } from './runRequest';
 
+/** A page or a batch can hold 1 MB. */
+const TRANSFER_TIMEOUT_MS = 60_000;
+
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const NANOSECONDS_PER_MICROSECOND = 1000;
 
@@ -54,7 +57,7 @@ export function createFirebaseRecords(getFirestore: () => Promise<Firestore>): R
       runRequest(async () => {
         const snapshot = await getDocs(buildPageQuery(await getFirestore(), uid, page));
         return snapshot.docs.map(toRemoteDocument);
-      }),
+      }, TRANSFER_TIMEOUT_MS),
     writeBatch: (uid, writes) =>
       runRequest(async () => {
         const firestore = await getFirestore();
@@ -64,7 +67,7 @@ export function createFirebaseRecords(getFirestore: () => Promise<Firestore>): R
           batch.set(reference, { ...write.record, syncedAt: serverTimestamp() });
         }
         await batch.commit();
-      }),
+      }, TRANSFER_TIMEOUT_MS),
     isAccountDeleted: uid =>
       runRequest(async () => {
         const marker = await getDoc(doc(await getFirestore(), 'deletedAccounts', uid));
