@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit/math';
 
 import { getItem } from '../domain/getItem';
 import type { Activity, Session, SessionStep } from '../domain/schemas/session';
+import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
+import type { PlanWeek } from '../domain/training/planWeeks';
 import {
   countSimulationRounds,
   getPlannedMinutes,
@@ -10,11 +12,11 @@ import {
   listStations,
 } from '../domain/training/sessionQueries';
 import type { UnitSystem } from '../domain/units/units';
-import { formatDistance, formatLoad, formatPace, joinDetails } from './format';
+import { formatDate, formatDistance, formatLoad, formatPace, joinDetails } from './format';
 import { i18n } from './i18n';
 import { getAmountLabel, getStationLabel } from './labels';
 
-type SessionContent = Pick<Session, 'planId' | 'type' | 'steps' | 'result'>;
+type SessionContent = Pick<Session, 'planId' | 'type' | 'steps' | 'status' | 'result'>;
 
 export function formatMinutes(minutes: number): string {
   return i18n.t('plan.minutes', { value: Math.round(minutes) });
@@ -74,10 +76,27 @@ export function getMainSetSummary(session: SessionContent, units: UnitSystem): s
 
 /** Returns "4 × 800 m + sled push · 55 min", or a free workout's "5.20 km · 31 min". */
 export function getSessionSummary(session: SessionContent, units: UnitSystem): string {
-  const { result } = session;
+  // A reopened session keeps its result, so that marking it done again restores it.
+  const result = session.status === 'done' ? session.result : undefined;
   const distance = result?.distanceM ? formatDistance(result.distanceM, units) : null;
   return joinDetails(
     getMainSetSummary(session, units) ?? distance,
     formatMinutes(result ? result.durationSec / 60 : getPlannedMinutes(session)),
   );
+}
+
+/** Returns "Today", "Tomorrow", a weekday within 6 days of `today`, or a date. */
+export function getDayLabel(date: LocalDate, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0 || dayCount === 1) {
+    return i18n.t(dayCount === 0 ? 'plan.today' : 'plan.tomorrow');
+  }
+  return formatDate(date, Math.abs(dayCount) <= 6 ? 'weekday' : 'shortWeekdayAndDate');
+}
+
+/** Returns "Build week 1". */
+export function getWeekLabel({ phase, indexInPhase, weeksToRace }: PlanWeek): string {
+  return weeksToRace === 0
+    ? i18n.t('plan.raceWeek')
+    : i18n.t('plan.phaseWeek', { phase: i18n.t(`plan.phases.${phase}`), number: indexInPhase + 1 });
 }

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
+import type { Draft } from '../schemas/common';
 import type { Profile } from '../schemas/profile';
 import type { Race } from '../schemas/race';
 import type { Session } from '../schemas/session';
@@ -8,9 +9,9 @@ import type { LocalDate } from '../time/localDate';
 import { isInWeek, listPlanWeeks, type PlanWeek } from './planWeeks';
 import { getPlannedMinutes } from './sessionQueries';
 
-export interface WeekSummary extends PlanWeek {
+export interface WeekSummary<Item = Session> extends PlanWeek {
   /** Includes free workouts, which add no planned minutes. */
-  sessions: Session[];
+  sessions: Item[];
   plannedMinutes: number;
 }
 
@@ -27,7 +28,10 @@ export function findCurrentPlan(records: {
   return plan !== null && plan.raceDate === records.profile?.raceDate ? plan : null;
 }
 
-export function summarizeWeeks(plan: TrainingPlan, sessions: readonly Session[]): WeekSummary[] {
+export function summarizeWeeks<Item extends Draft<Session>>(
+  plan: Draft<TrainingPlan>,
+  sessions: readonly Item[],
+): WeekSummary<Item>[] {
   return listPlanWeeks(plan).map(week => {
     const weekSessions = sessions.filter(({ date }) => isInWeek(week, date));
     return {

@@ -24,6 +24,8 @@ export interface PlanWeek {
   startDate: LocalDate;
   endDate: LocalDate;
   phase: Phase;
+  /** 0 in the first week of `phase`. */
+  indexInPhase: number;
   isDeload: boolean;
 }
 
@@ -43,17 +45,18 @@ export function listPlanWeeks({ startDate, raceDate }: PlanDates): PlanWeek[] {
   const dayCount = countDaysBetween(startDate, raceDate);
   const weekCount = Math.floor(dayCount / DAYS_IN_WEEK) + 1;
   const trainingWeekCount = dayCount < MIN_FULL_PLAN_DAYS ? 0 : weekCount - 1;
+  const phases = range(weekCount).map(index => getPhase(index, trainingWeekCount));
 
-  return range(weekCount).map(index => {
+  return phases.map((phase, index) => {
     const weeksToRace = weekCount - 1 - index;
     const endDate = addCalendarDays(raceDate, -weeksToRace * DAYS_IN_WEEK);
-    const phase = getPhase(index, trainingWeekCount);
     return {
       index,
       weeksToRace,
       startDate: addCalendarDays(endDate, 1 - DAYS_IN_WEEK),
       endDate,
       phase,
+      indexInPhase: index - phases.indexOf(phase),
       // Counted back from the race, so that no deload precedes the taper or holds the full simulation.
       isDeload:
         phase !== 'taper' &&

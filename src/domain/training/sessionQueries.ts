@@ -55,3 +55,8 @@ export function isBesideHardSession(date: LocalDate, sessions: readonly Draft<Se
 export function isLongRun(session: Pick<Session, 'type' | 'steps'>): boolean {
   return session.type === 'easy_run' && getPlannedMinutes(session) >= MIN_LONG_RUN_MINUTES;
 }
+
+/** A missed session is still planned, on a day that has passed. */
+export function getDisplayStatus({ status, date }: Session, today: LocalDate) {
+  return status === 'planned' && date < today ? 'missed' : status;
+}

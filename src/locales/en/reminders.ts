@@ -1,17 +1,16 @@
 export const reminders = {
   title: 'Reminders',
-  time: 'Time',
   timeFormat: 'h:mm a',
   training: {
-    title: 'Training days',
+    title: 'Training reminder',
     hint: 'On each day with a session',
-    timeTitle: 'Remind me to train at',
+    timeTitle: 'Training time',
     notificationTitle: 'Today: {{session}}',
   },
   result: {
-    title: 'Race result',
+    title: 'Result reminder',
     hint: 'The day after your race',
-    timeTitle: 'Remind me to log my result at',
+    timeTitle: 'Result time',
     notificationTitle: 'How did your race go?',
     notificationBody: 'Log your result to see where you gained and lost time.',
   },
