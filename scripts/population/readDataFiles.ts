@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
-
 import Papa from 'papaparse';
 import { z } from 'zod';
 

@@ -24,7 +24,7 @@ function formatAgeBand(ageYears: number, widthYears: number): string {
 }
 
 /** Returns the age group under which official results rank `ageYears` in `division`. */
-export function getAgeGroup(division: Division, ageYears: number): string {
+function getAgeGroup(division: Division, ageYears: number): string {
   switch (division) {
     case 'relay':
       return ageYears < 40 ? 'U40' : '40+';

@@ -7,7 +7,7 @@ import { getCategoryStatistics } from './bundledModel';
 import { interpolate } from './interpolate';
 import type { FinishTimeBin, ModelQuery } from './populationModel';
 
-export interface FinishTimeQuery extends ModelQuery {
+interface FinishTimeQuery extends ModelQuery {
   totalSec: number;
 }
 

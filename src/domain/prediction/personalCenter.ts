@@ -1,7 +1,7 @@
-import { maxBy } from 'es-toolkit/array';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit/math';
 
-import { countDaysBetween, parseLocalDate, type LocalDate } from '../time/localDate';
+import type { LocalDate } from '../time/localDate';
 
 /** A race this much older than the latest one has half its weight. */
 const HALF_LIFE_DAYS = 90;
@@ -31,13 +31,12 @@ export interface PredictorCoefficients {
   shrinkage: number;
 }
 
+/** `races` must hold at least one race, in any order. */
 export function summarizeRaceHistory(races: readonly PreviousRace[]): RaceHistory {
-  const latestRace = maxBy(races, race => parseLocalDate(race.date).getTime());
-  if (!latestRace) {
-    throw new RangeError('races must hold at least one race');
-  }
+  // Date.parse reads `YYYY-MM-DD` as UTC midnight, so differences are whole days in any time zone.
+  const latestDateMs = Math.max(...races.map(race => Date.parse(race.date)));
   const samples = races.map(({ date, totalSec }) => {
-    const ageDays = countDaysBetween(date, latestRace.date);
+    const ageDays = (latestDateMs - Date.parse(date)) / millisecondsInDay;
     return { ageDays, weight: 0.5 ** (ageDays / HALF_LIFE_DAYS), logTime: Math.log(totalSec) };
   });
   const recentSamples = samples.filter(sample => sample.ageDays <= BEST_TIME_WINDOW_DAYS);

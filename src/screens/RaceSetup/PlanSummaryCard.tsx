@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { Metric } from '../../components/Metric';
-import { Row } from '../../components/Stack';
+import { KindTotals } from '../../components/KindTotals';
 import { Text } from '../../components/Text';
 import { TimelineBar } from '../../components/TimelineBar';
 import { COURSE, ROUND_COUNT, sumByKind } from '../../domain/course/course';
 import { getItem } from '../../domain/getItem';
 import type { PacingPlanDraft } from '../../domain/schemas/pacingPlan';
-import { formatDuration } from '../../domain/time/formatDuration';
 import { useProfile } from '../../hooks/useRecords';
 import { formatPace } from '../../locales/format';
-
-const LISTED_KINDS = ['run', 'station', 'transition'] as const;
 
 export function PlanSummaryCard({ plan }: { plan: PacingPlanDraft }) {
   const { t } = useTranslation();
@@ -29,17 +25,7 @@ export function PlanSummaryCard({ plan }: { plan: PacingPlanDraft }) {
   return (
     <Card gap="md">
       <TimelineBar parts={parts} height={14} />
-      <Row gap="sm" justify="space-between" wrap>
-        {LISTED_KINDS.map(kind => (
-          <Metric
-            key={kind}
-            label={t(`common.segmentKindTotals.${kind}`)}
-            value={formatDuration(totalsSec[kind])}
-            color={kind}
-            variant="figure"
-          />
-        ))}
-      </Row>
+      <KindTotals totalsSec={totalsSec} />
       <Text variant="caption" color="secondaryText">
         {t('raceSetup.averageRunPace', { pace: formatPace(paceSecPerKm, units) })}
       </Text>
