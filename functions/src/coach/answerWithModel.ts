@@ -3,7 +3,7 @@ import { generateText, type ModelMessage } from 'ai';
 import { warn } from 'firebase-functions/logger';
 
 import { answerQuestion, classifyRequest } from '../../../src/domain/coach/answerQuestion';
-import { findBoldPhrases } from '../../../src/domain/coach/findBoldPhrases';
+import { findBoldPhrases } from '../../../src/domain/coach/boldPhrases';
 import type { CoachAnswer, CoachRequest } from '../../../src/domain/coach/protocol';
 import { MAX_ANSWER_LENGTH } from '../../../src/domain/schemas/coachMessage';
 import { findQuotedTimes } from './findQuotedTimes';

@@ -15,7 +15,7 @@ import {
 } from './answers/segmentAnswers';
 import { answerPacing, answerTargetFeasibility } from './answers/targetAnswers';
 import { classifyQuestion, type Classification } from './classifyQuestion';
-import { findBoldPhrases } from './findBoldPhrases';
+import { findBoldPhrases } from './boldPhrases';
 import type { Intent } from './intents';
 import { findNamedRaces } from './language/findNamedRaces';
 import type { CoachAnswer, CoachRequest } from './protocol';
