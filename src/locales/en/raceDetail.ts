@@ -105,7 +105,7 @@ export const raceDetail = {
     done: 'Race deleted',
   },
 
-  locked: { title: 'Older race', subtitle: 'Stored safely, and counted in your personal best' },
+  locked: { title: 'Older race', subtitle: 'Stored safely' },
   missing: {
     title: 'This race is gone',
     message: 'It was deleted here or on another device.',

@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
 import { RaceStatusBadges } from '../../components/RaceStatusBadges';
 import { RaceTimeline } from '../../components/RaceTimeline';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { isEligibleRace } from '../../domain/analysis/eligibleRaces';
 import { compareWithPersonalBest } from '../../domain/analysis/personalBests';
 import type { Race } from '../../domain/schemas/race';
 import { formatDuration, formatSignedDuration } from '../../domain/time/formatDuration';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecords } from '../../hooks/useRecords';
 import { formatDate } from '../../locales/format';
-import { colors, getDeltaColor } from '../../theme';
+import { getDeltaColor } from '../../theme';
+import { SummaryCard } from './SummaryCard';
 
 function ResultBadge({ race, races }: { race: Race; races: readonly Race[] }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { deltaSec, isNewPersonalBest } = useMemo(
     () => compareWithPersonalBest(races, race),
     [races, race],
@@ -30,7 +31,7 @@ function ResultBadge({ race, races }: { race: Race; races: readonly Race[] }) {
   if (deltaSec === null) {
     return <Badge label={t('raceDetail.firstResult')} />;
   }
-  const labelKey = isNewPersonalBest ? 'newPersonalBest' : 'delta';
+  const labelKey = isNewPersonalBest && !isCompact ? 'newPersonalBest' : 'delta';
   return (
     <Badge
       label={t(`raceDetail.lastRace.${labelKey}`, { delta: formatSignedDuration(deltaSec) })}
@@ -39,22 +40,6 @@ function ResultBadge({ race, races }: { race: Race; races: readonly Race[] }) {
   );
 }
 
-function CardFrame({ onPress, children }: { onPress: () => void; children: ReactNode }) {
-  const { t } = useTranslation();
-  return (
-    <Card fill gap="sm" onPress={onPress}>
-      <Row>
-        <Text variant="headline" fill>
-          {t('raceDetail.lastRace.title')}
-        </Text>
-        <ChevronRight size={18} color={colors.secondaryText} />
-      </Row>
-      {children}
-    </Card>
-  );
-}
-
-/** Half of a row on Home. */
 export function LastRaceCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -63,19 +48,25 @@ export function LastRaceCard() {
 
   if (!race) {
     return (
-      <CardFrame onPress={() => navigation.navigate('LogRace')}>
+      <SummaryCard
+        title={t('raceDetail.lastRace.title')}
+        onPress={() => navigation.navigate('LogRace')}
+      >
         <Text variant="metric" color="secondaryText">
           {t('raceDetail.lastRace.emptyValue')}
         </Text>
         <Text variant="caption" color="secondaryText">
           {t('raceDetail.lastRace.emptyMessage')}
         </Text>
-      </CardFrame>
+      </SummaryCard>
     );
   }
 
   return (
-    <CardFrame onPress={() => navigation.navigate('RaceDetail', { raceId: race.id })}>
+    <SummaryCard
+      title={t('raceDetail.lastRace.title')}
+      onPress={() => navigation.navigate('RaceDetail', { raceId: race.id })}
+    >
       <Column gap="xs" style={styles.result}>
         <Text variant="metric" color="time" isNumeric>
           {formatDuration(race.totalSec)}
@@ -89,7 +80,7 @@ export function LastRaceCard() {
           {formatDate(race.date, 'date')}
         </Text>
       )}
-    </CardFrame>
+    </SummaryCard>
   );
 }
 

@@ -9,8 +9,8 @@ import { useAccess } from '../../hooks/useAccess';
 import { BenchmarksTab } from './BenchmarksTab';
 import { NoSplitsCard } from './NoSplitsCard';
 import { PercentileCard } from './PercentileCard';
+import { ResultCard } from './ResultCard';
 import { SplitTable } from './SplitTable';
-import { SummaryCard } from './SummaryCard';
 import { WeaknessesTab } from './WeaknessesTab';
 
 const TABS = ['splits', 'weaknesses', 'benchmarks'] as const;
@@ -20,12 +20,12 @@ export function RaceAnalysis({ race, races }: { race: Race; races: readonly Race
   const access = useAccess();
   const [tab, setTab] = useState<(typeof TABS)[number]>('splits');
   const splitRows = useMemo(() => buildSplitRows(races, race), [races, race]);
-  const summaryCard = <SummaryCard race={race} races={races} splitRows={splitRows} />;
+  const resultCard = <ResultCard race={race} races={races} splitRows={splitRows} />;
 
   if (splitRows.length === 0) {
     return (
       <>
-        {summaryCard}
+        {resultCard}
         {access.benchmarks && <PercentileCard race={race} />}
         <NoSplitsCard raceId={race.id} />
         {!access.benchmarks && <UpgradeCard feature="benchmarks" />}
@@ -35,7 +35,7 @@ export function RaceAnalysis({ race, races }: { race: Race; races: readonly Race
 
   return (
     <>
-      {summaryCard}
+      {resultCard}
       <SegmentedControl
         label={t('raceDetail.tabs.label')}
         options={TABS.map(value => ({ value, label: t(`raceDetail.tabs.${value}`) }))}

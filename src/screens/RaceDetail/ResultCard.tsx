@@ -27,13 +27,13 @@ function DeltaMetric({ label, deltaSec }: { label: string; deltaSec: number }) {
   );
 }
 
-interface SummaryCardProps {
+interface ResultCardProps {
   race: Race;
   races: readonly Race[];
   splitRows: readonly SplitRow[];
 }
 
-export function SummaryCard({ race, races, splitRows }: SummaryCardProps) {
+export function ResultCard({ race, races, splitRows }: ResultCardProps) {
   const { t } = useTranslation();
   const { deltaSec, isNewPersonalBest } = useMemo(
     () => compareWithPersonalBest(races, race),
