@@ -12,7 +12,7 @@ import {
   type RaceResult,
 } from './eligibleRaces';
 
-export interface PersonalBestComparison {
+interface PersonalBestComparison {
   /** The fastest earlier eligible race in the same category. */
   previousBest: Race | null;
   /** Negative when faster. Null without `previousBest`, and for an incomplete race. */

@@ -29,7 +29,7 @@ const VENUE_DEPENDENT_INDEXES = [
   getSegmentIndex(ROUND_COUNT - 1, 'run'),
 ];
 
-export interface StationWeakness {
+interface StationWeakness {
   stationCode: StationCode;
   lossSec: number;
 }
