@@ -1,0 +1,49 @@
+import { test, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { captureScreen, clickControl, openApp, scrollScreen } from '../preview';
+
+async function pasteText(page: Page, text: string) {
+  await page.getByLabel('Result text').fill(text);
+  await clickControl(page, 'Fill in my splits');
+}
+
+test('Log Race by hand', async ({ page }) => {
+  await openApp(page, 'newcomer');
+  await clickControl(page, 'Type or paste');
+  await captureScreen(page, 'log-race-empty');
+  await page.getByLabel('Event name').fill('Autumn Open');
+  await page.getByLabel('Run 1').focus();
+  for (const text of ['456', '440', '509', '5']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  }
+  await captureScreen(page, 'log-race-error');
+  await clickControl(page, 'Only total', 'radio');
+  await captureScreen(page, 'log-race-only-total');
+  await clickControl(page, 'Close');
+  await captureScreen(page, 'log-race-discard');
+});
+
+test('Log Race from a paste', async ({ page }) => {
+  await openApp(page, 'newcomer');
+  await clickControl(page, 'Type or paste');
+  await clickControl(page, 'Paste official result');
+  await captureScreen(page, 'log-race-paste');
+  await pasteText(page, 'See you at 10:30');
+  await captureScreen(page, 'log-race-paste-refused');
+  await pasteText(page, readFileSync('src/domain/import/fixtures/missing_station.txt', 'utf8'));
+  await captureScreen(page, 'log-race-paste-missing');
+  await page.getByLabel('Row', { exact: true }).fill('500');
+  await page.getByLabel('Finish time').fill('130');
+  await clickControl(page, 'Save race');
+  await captureScreen(page, 'log-race-mismatch');
+});
+
+test('Log Race for a relay', async ({ page }) => {
+  await openApp(page, 'relay');
+  await clickControl(page, 'Type or paste');
+  await clickControl(page, 'Run 1 and', 'checkbox');
+  await scrollScreen(page, 300);
+  await captureScreen(page, 'log-race-relay');
+});
