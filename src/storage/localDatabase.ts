@@ -8,6 +8,8 @@ export interface LocalDatabase {
   /** Returns the parsed values of `keys`. A value for which `parse` throws is copied to quarantine. */
   readParsed<Value>(keys: readonly string[], parse: (json: unknown) => Value): Promise<Value[]>;
   listKeys(): Promise<readonly string[]>;
+  /** Returns how many values `readParsed` has quarantined since launch. */
+  getUnreadableCount(): number;
   readQuarantine(): Promise<KeyValuePair[]>;
   /** Removes all of the app's keys and refuses later tasks, so a late write cannot restore data. */
   wipe(): Promise<void>;
@@ -16,6 +18,7 @@ export interface LocalDatabase {
 export function createLocalDatabase(keyValueStore: KeyValueStore): LocalDatabase {
   let lastTask: Promise<unknown> = Promise.resolve();
   let isWiped = false;
+  const quarantineKeys = new Set<string>();
 
   const runExclusive: LocalDatabase['runExclusive'] = task => {
     const result = lastTask.then(() => {
@@ -44,6 +47,7 @@ export function createLocalDatabase(keyValueStore: KeyValueStore): LocalDatabase
     }
     if (unreadablePairs.length > 0) {
       await keyValueStore.write(unreadablePairs);
+      unreadablePairs.forEach(([key]) => quarantineKeys.add(key));
     }
     return values;
   }
@@ -52,6 +56,7 @@ export function createLocalDatabase(keyValueStore: KeyValueStore): LocalDatabase
     runExclusive,
     readParsed: (keys, parse) => runExclusive(() => readParsed(keys, parse)),
     listKeys: () => runExclusive(() => listKeysWithPrefix(KEY_PREFIX)),
+    getUnreadableCount: () => quarantineKeys.size,
     readQuarantine: () =>
       runExclusive(async store => store.read(await listKeysWithPrefix(QUARANTINE_PREFIX))),
     wipe: () =>

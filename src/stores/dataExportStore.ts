@@ -1,0 +1,111 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  decodeExportFile,
+  encodeExportFile,
+  MAX_EXPORT_BYTES,
+  type DecodeFailure,
+} from '../domain/export/exportFile';
+import { encodeRacesCsv } from '../domain/export/racesCsv';
+import { predictForProfile } from '../domain/prediction/predictForProfile';
+import { toLocalDate } from '../domain/time/localDate';
+import { i18n } from '../locales/i18n';
+import { restoreRecords } from '../storage/restoreRecords';
+import type { StoreContext } from './StoreContext';
+import type { SubscriptionStore } from './subscriptionStore';
+
+export type RestoreFailure = DecodeFailure | 'tooLarge' | 'unreadable' | 'writeFailed';
+
+/** Exports and restores every record, whatever the tier, and reports unreadable stored values. */
+export function createDataExportStore(
+  { services, database, repository, records }: StoreContext,
+  { subscription }: { subscription: SubscriptionStore },
+) {
+  const { clock, files, toast } = services;
+  const state = createStore(() => ({ unreadableCount: 0 }));
+
+  function createPrediction() {
+    const { profile, races } = records.state.getState();
+    const isPersonal = subscription.state.getState().access.personalPrediction;
+    const today = toLocalDate(clock.now());
+    return (
+      profile && {
+        id: services.createId(),
+        createdAt: clock.now(),
+        ...predictForProfile({ profile, races, today, isPersonal }),
+      }
+    );
+  }
+
+  async function exportJson() {
+    const { profile, pacingPlan, ...lists } = records.state.getState();
+    const text = encodeExportFile({
+      exportedAt: clock.now(),
+      records: {
+        profiles: profile ? [profile] : [],
+        pacingPlans: pacingPlan ? [pacingPlan] : [],
+        ...lists,
+      },
+      prediction: createPrediction(),
+      unreadable: Object.fromEntries(await database.readQuarantine()),
+    });
+    const name = `splitline-${toLocalDate(clock.now())}.json`;
+    await files.shareText({ name, mimeType: 'application/json', text });
+  }
+
+  async function exportCsv() {
+    const text = encodeRacesCsv(records.state.getState().races);
+    const name = `splitline-races-${toLocalDate(clock.now())}.csv`;
+    await files.shareText({ name, mimeType: 'text/csv', text });
+  }
+
+  async function restoreFromText(text: string): Promise<RestoreFailure | null> {
+    const result = decodeExportFile(text);
+    if (!result.ok) {
+      return result.reason;
+    }
+    try {
+      const entries = await restoreRecords(repository, result.records);
+      const count = entries.filter(entry => entry.collection === 'races').length;
+      toast.show(
+        entries.length === 0
+          ? i18n.t('settings.data.alreadyRestored')
+          : i18n.t('settings.data.restored', { count }),
+      );
+      return null;
+    } catch {
+      return 'writeFailed';
+    }
+  }
+
+  /** Returns null when the file was restored or the athlete cancelled. */
+  async function restoreFromFile(): Promise<RestoreFailure | null> {
+    try {
+      const file = await files.pickFile();
+      if (file === null) {
+        return null;
+      }
+      return file.sizeBytes > MAX_EXPORT_BYTES
+        ? 'tooLarge'
+        : restoreFromText(await file.readText());
+    } catch {
+      return 'unreadable';
+    }
+  }
+
+  return {
+    state,
+    exportJson,
+    exportCsv,
+    restoreFromFile,
+    /** This store loads last, so the count covers every other store's values. */
+    async load() {
+      const unreadableCount = database.getUnreadableCount();
+      state.setState({ unreadableCount });
+      if (unreadableCount > 0) {
+        toast.show(i18n.t('recovery.unreadableFound'));
+      }
+    },
+    clear: () => files.removeSharedFiles(),
+  };
+}
