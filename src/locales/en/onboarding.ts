@@ -1,0 +1,24 @@
+export const onboarding = {
+  appName: 'Splitline',
+  progress: 'Step {{step}} of {{stepCount}}',
+  returning: 'Used Splitline before?',
+  finish: 'Get started',
+  athlete: {
+    title: 'Own every split',
+    subtitle: 'Pace, time and study your race. First, tell us who to compare you with.',
+  },
+  division: {
+    title: 'How do you race?',
+    subtitle: 'Your splits come from real results in this division.',
+    descriptions: {
+      open: 'Solo, standard weights',
+      pro: 'Solo, heavier weights',
+      doubles: 'Run together, share the stations',
+      relay: 'Four athletes, two rounds each',
+    },
+  },
+  goal: {
+    title: 'Got a race booked?',
+    subtitle: 'Both are optional, and you can change them later.',
+  },
+} as const;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SignInButton } from '../../components/account/SignInButton';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { AthleteFields } from '../../components/profile/AthleteFields';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { ProfileFieldProps } from '../../hooks/useProfileForm';
+import { useRestore } from '../../hooks/useRestore';
+import { spacing } from '../../theme';
+import { CourseCard } from './CourseCard';
+
+export function AthleteStep({ control }: ProfileFieldProps) {
+  const { t } = useTranslation();
+  const restore = useRestore();
+  return (
+    <Column gap="margin" style={styles.step}>
+      <CourseCard />
+      <AthleteFields control={control} />
+      <Column gap="xs" style={styles.returning}>
+        <Text variant="secondary" color="secondaryText" align="center" style={styles.question}>
+          {t('onboarding.returning')}
+        </Text>
+        <SignInButton />
+        <Button
+          variant="plain"
+          isSmall
+          label={t('settings.data.restore')}
+          isLoading={restore.isRunning}
+          onPress={restore.run}
+        />
+        <FieldError message={restore.error} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1 },
+  returning: { marginTop: 'auto' },
+  question: { marginVertical: spacing.xs },
+});
