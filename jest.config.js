@@ -6,6 +6,7 @@ const TRANSPILED_PACKAGES = [
   '@formatjs',
   'react-error-boundary',
   'standard-navigation',
+  'stemmer',
   'uuid',
 ];
 
@@ -33,6 +34,7 @@ function createScreenProject(platform) {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!(stemmer|@formatjs)/)'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPropertyTests.ts'],
 };
 

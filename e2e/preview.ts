@@ -1,0 +1,63 @@
+import { test, type Page } from '@playwright/test';
+
+import type {} from '../dev/createDevPhone';
+import type { SampleAthleteName } from '../dev/samples/sampleAthletes';
+import type { Athlete } from '../dev/samples/seedAthlete';
+
+const FIRST_LOAD_TIMEOUT_MS = 110_000;
+const ANIMATION_SETTLE_MS = 800;
+
+/** The safe areas of a 390 × 844 and of a 320 × 568 iPhone. */
+const LARGE_INSETS = { top: 47, bottom: 34 };
+const SMALL_INSETS = { top: 20, bottom: 0 };
+
+/** Opens the dev entry as a sample athlete, or as a custom one, with the dev panel hidden by default. */
+export async function openApp(
+  page: Page,
+  athlete: SampleAthleteName | Athlete,
+  { hasPanel = false } = {},
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const insets = page.viewportSize()?.width === 320 ? SMALL_INSETS : LARGE_INSETS;
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // A file change must not reload the page in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.goto('/', { timeout: FIRST_LOAD_TIMEOUT_MS });
+  await page.waitForFunction(() => 'devPhone' in globalThis);
+  if (!hasPanel) {
+    await page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
+  }
+  await page.evaluate(
+    choice =>
+      typeof choice === 'string'
+        ? devPhone.loadSampleAthlete(choice)
+        : devPhone.loadAthlete(choice),
+    athlete,
+  );
+}
+
+export async function clickControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name }).click();
+}
+
+/** Moves the app's clock forward, firing its timers. */
+export async function advanceClock(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(ms => devPhone.services.clock.advance(ms), durationMs);
+}
+
+/** Scrolls whatever is in the middle of the screen. */
+export async function scrollScreen(page: Page, distancePx: number): Promise<void> {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distancePx);
+}
+
+/** Saves `screenshots/<viewport width>/<name>.png`. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  const directory = test.info().project.name.replace('screenshots-', '');
+  await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+}
