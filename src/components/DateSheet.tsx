@@ -95,14 +95,13 @@ function MonthCalendar({
         maxDate={maxDate}
         firstDay={1}
         hideArrows
-        showSixWeeks
         disableMonthChange
         renderHeader={() => null}
         dayComponent={Day}
         markedDates={value ? { [value]: { selected: true } } : undefined}
         onDayPress={day => onChange(day.dateString)}
         theme={CALENDAR_THEME}
-        style={styles.calendar}
+        style={[styles.calendar, styles.sixWeeks]}
       />
     </>
   );
@@ -125,6 +124,8 @@ export function DateSheet({ isOpen, title, onClose, onChange, children, ...rest 
 
 const styles = StyleSheet.create({
   calendar: { marginHorizontal: -spacing.margin },
+  // A constant height keeps the month buttons under the thumb while paging.
+  sixWeeks: { minHeight: 7 * sizes.touchTarget },
   cell: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

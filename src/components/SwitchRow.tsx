@@ -4,6 +4,9 @@ import { Switch } from 'react-native';
 import { colors } from '../theme';
 import { ListRow } from './ListRow';
 
+/** White in both positions. React Native reads the first; its web renderer also needs the second. */
+const THUMB_COLORS = { thumbColor: colors.text, activeThumbColor: colors.text };
+
 type RowProps = Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle' | 'icon' | 'iconColor'>;
 
 interface SwitchRowProps extends RowProps {
@@ -21,7 +24,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.selected, true: colors.action }}
-          thumbColor={colors.text}
+          {...THUMB_COLORS}
         />
       }
     />

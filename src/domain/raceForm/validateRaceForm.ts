@@ -1,6 +1,6 @@
 import { isValidFinishTime, isValidSegmentDuration } from '../course/limits';
 import type { Race } from '../schemas/race';
-import { parseDuration, parseFinishTime } from '../time/parseDuration';
+import { parseDuration, parseFinishTime, parseValidFinishTime } from '../time/parseDuration';
 import {
   getTotalSec,
   hasEverySplit,
@@ -48,7 +48,7 @@ export function hasOwnSplits(values: RaceFormValues): boolean {
 
 function findTotalError(values: RaceFormValues): RaceFormError | null {
   const hasTypedTotal = values.totalText.trim() !== '';
-  const isTypedTotalValid = isValidFinishTime(parseFinishTime(values.totalText) ?? NaN);
+  const isTypedTotalValid = parseValidFinishTime(values.totalText) !== null;
   if (!values.hasSplits) {
     return isTypedTotalValid ? null : 'finishTime';
   }

@@ -1,3 +1,5 @@
+import { isValidFinishTime } from '../course/limits';
+
 const KEYPAD_DIGITS = /^\d{1,6}$/;
 const SEPARATED_FIELDS = /^\d{1,3}([:.,]\d{2}){1,2}$/;
 /** A point or comma after a colon starts a fraction of a second, as in 53:47.18. */
@@ -48,4 +50,10 @@ export function parseFinishTime(text: string): number | null {
     value >= HOURS_AND_MINUTES_RANGE.minimum &&
     value <= HOURS_AND_MINUTES_RANGE.maximum;
   return isHoursAndMinutes ? value * 60 : value;
+}
+
+/** Returns null unless `text` is a finish time within the limits of a race. */
+export function parseValidFinishTime(text: string): number | null {
+  const targetSec = parseFinishTime(text);
+  return targetSec !== null && isValidFinishTime(targetSec) ? targetSec : null;
 }

@@ -13,12 +13,14 @@ export const onboarding = {
     descriptions: {
       open: 'Solo, standard weights',
       pro: 'Solo, heavier weights',
-      doubles: 'Run together, share the stations',
+      doubles: 'Run together, share stations',
       relay: 'Four athletes, two rounds each',
     },
   },
   goal: {
     title: 'Got a race booked?',
+    typicalFinish: 'A typical finish for you',
+    target: 'Your target',
     subtitle: 'Both are optional, and you can change them later.',
   },
 } as const;

@@ -42,7 +42,7 @@ export const settings = {
     exportCsvHint: 'A CSV file for spreadsheets',
     exportFailed: 'The export didn’t finish. Check that your phone has free space, then try again.',
     restore: 'Restore from an export',
-    restoreHint: 'Adds what’s missing and keeps newer edits',
+    restoreHint: 'Adds whatever is missing here',
     restored_zero: 'Restored from your export.',
     restored_one: 'Restored, with 1 race.',
     restored_other: 'Restored, with {{count}} races.',

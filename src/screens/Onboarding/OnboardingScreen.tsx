@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Notice } from '../../components/Notice';
-import { RaceGoalFields } from '../../components/profile/RaceGoalFields';
 import { Screen } from '../../components/Screen';
 import { getItem } from '../../domain/getItem';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -14,12 +13,13 @@ import { useProfileForm } from '../../hooks/useProfileForm';
 import { useStores } from '../../hooks/useStores';
 import { AthleteStep } from './AthleteStep';
 import { DivisionStep } from './DivisionStep';
+import { GoalStep } from './GoalStep';
 import { StepProgress } from './StepProgress';
 
 const STEPS = [
   { name: 'athlete', Fields: AthleteStep, fieldNames: ['sex', 'birthYear'] },
   { name: 'division', Fields: DivisionStep, fieldNames: ['division'] },
-  { name: 'goal', Fields: RaceGoalFields, fieldNames: ['raceDate', 'targetSec'] },
+  { name: 'goal', Fields: GoalStep, fieldNames: ['raceDate', 'targetSec'] },
 ] as const;
 
 export function OnboardingScreen() {

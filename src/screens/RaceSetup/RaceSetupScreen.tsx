@@ -10,9 +10,10 @@ import { Row } from '../../components/Stack';
 import { TeamTypeControl } from '../../components/TeamTypeControl';
 import { Text } from '../../components/Text';
 import { SendToWatchButton } from '../../components/watch/SendToWatchButton';
-import { DIVISIONS, getCohortSex, isTeamDivision } from '../../domain/course/division';
+import { getCohortSex, isTeamDivision } from '../../domain/course/division';
 import { getCategoryResultCount } from '../../domain/population/bundledModel';
 import { useProfile } from '../../hooks/useRecords';
+import { listDivisionOptions } from '../../locales/labels';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanSummaryCard } from './PlanSummaryCard';
 import { TargetCard } from './TargetCard';
@@ -41,7 +42,7 @@ export function RaceSetupScreen({ route }: ScreenProps<'RaceSetup'>) {
     >
       <SegmentedControl
         label={t('common.division')}
-        options={DIVISIONS.map(value => ({ value, label: t(`common.divisions.${value}`) }))}
+        options={listDivisionOptions()}
         value={division}
         onChange={value => updateChoices({ division: value })}
       />

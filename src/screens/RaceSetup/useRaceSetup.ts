@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { resolveTeamType } from '../../domain/course/division';
-import { isValidFinishTime } from '../../domain/course/limits';
 import {
   buildPacingPlan,
   getInitialChoices,
@@ -10,15 +9,10 @@ import {
 } from '../../domain/pacing/raceSetup';
 import { listTuningRaces } from '../../domain/pacing/stationFactors';
 import { formatDuration } from '../../domain/time/formatDuration';
-import { parseFinishTime } from '../../domain/time/parseDuration';
+import { parseValidFinishTime } from '../../domain/time/parseDuration';
 import { useAccess } from '../../hooks/useAccess';
 import { usePrediction } from '../../hooks/usePrediction';
 import { useProfile, useRecords } from '../../hooks/useRecords';
-
-function parseTarget(text: string): number | null {
-  const targetSec = parseFinishTime(text);
-  return targetSec !== null && isValidFinishTime(targetSec) ? targetSec : null;
-}
 
 /** Holds the athlete's choices and the plan that they give. The plan keeps the last valid target. */
 export function useRaceSetup(requestedTargetSec: number | undefined) {
@@ -37,7 +31,7 @@ export function useRaceSetup(requestedTargetSec: number | undefined) {
   const teamType = resolveTeamType({ ...choices, sex: profile.sex });
   const tuningRaces = listTuningRaces(races, { division: choices.division, teamType });
   const plan = buildPacingPlan(choices, profile.sex, tunedPacing ? tuningRaces : []);
-  const isTargetValid = parseTarget(targetText) !== null;
+  const isTargetValid = parseValidFinishTime(targetText) !== null;
 
   function updateChoices(changes: Partial<RaceSetupChoices>) {
     setChoices(current => ({ ...current, ...changes }));
@@ -59,7 +53,7 @@ export function useRaceSetup(requestedTargetSec: number | undefined) {
       isValid: isTargetValid,
       onChangeText(text: string) {
         setTargetText(text);
-        updateChoices({ targetSec: parseTarget(text) ?? choices.targetSec });
+        updateChoices({ targetSec: parseValidFinishTime(text) ?? choices.targetSec });
       },
       onEndEditing() {
         if (isTargetValid) {
