@@ -63,8 +63,3 @@ export function stampSession(session: Draft<Session>): Session {
 export function createSessions(plan = createPlan()): Session[] {
   return generateSessions(plan).map(stampSession);
 }
-
-/** Resolves once the stores' background work has finished; the fakes use only microtasks. */
-export function waitForIdle(): Promise<void> {
-  return new Promise(resolve => setImmediate(resolve));
-}

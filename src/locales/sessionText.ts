@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import { getItem } from '../domain/getItem';
 import type { Activity, Session, SessionStep } from '../domain/schemas/session';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
-import type { PlanWeek } from '../domain/training/planWeeks';
+import { DAYS_IN_WEEK, type PlanWeek } from '../domain/training/planWeeks';
 import {
   countSimulationRounds,
   getPlannedMinutes,
@@ -85,13 +85,16 @@ export function getSessionSummary(session: SessionContent, units: UnitSystem): s
   );
 }
 
-/** Returns "Today", "Tomorrow", a weekday within 6 days of `today`, or a date. */
+/** Returns "Today", "Tomorrow", the weekday of a later day within a week, or a date. */
 export function getDayLabel(date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0 || dayCount === 1) {
     return i18n.t(dayCount === 0 ? 'plan.today' : 'plan.tomorrow');
   }
-  return formatDate(date, Math.abs(dayCount) <= 6 ? 'weekday' : 'shortWeekdayAndDate');
+  return formatDate(
+    date,
+    dayCount > 0 && dayCount < DAYS_IN_WEEK ? 'weekday' : 'shortWeekdayAndDate',
+  );
 }
 
 /** Returns "Build week 1". */

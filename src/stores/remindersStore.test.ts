@@ -1,6 +1,6 @@
 import { buildRace } from '../../dev/samples/sampleRecords';
+import { waitForBackgroundWork } from '../../test/signedInDevice';
 import { startDevice } from '../../test/startDevice';
-import { waitForIdle } from '../../test/trainingFixtures';
 
 const RACE_DATE = '2027-01-24';
 const DAY_MS = 86_400_000;
@@ -10,10 +10,10 @@ async function startWithReminder(kind: 'training' | 'result', raceDate = RACE_DA
   const device = await startDevice();
   await device.stores.training.savePlanSettings({ raceDate, trainingWeekdays: [1, 3] });
   await device.stores.reminders.updateReminder(kind, { enabled: true, time: '18:30' });
-  await waitForIdle();
+  await waitForBackgroundWork();
   const { notifier } = device.services;
   const listDays = async () => {
-    await waitForIdle();
+    await waitForBackgroundWork();
     return notifier.listScheduled().map(({ triggerAt }) => new Date(triggerAt).getDate());
   };
   return { device, stores: device.stores, services: device.services, notifier, listDays };
@@ -75,7 +75,7 @@ describe('training reminders', () => {
     });
 
     await stores.reminders.updateReminder('training', { enabled: false });
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(await notifier.listScheduledIds()).toEqual(['workout/1']);
   });
@@ -93,7 +93,7 @@ describe('training reminders', () => {
     jest.spyOn(notifier, 'schedule').mockRejectedValue(new Error('refused'));
 
     await stores.reminders.updateReminder('training', { time: '19:00' });
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(stores.reminders.state.getState().hasScheduleError).toBe(true);
   });

@@ -1,11 +1,12 @@
 import { buildRace } from '../../dev/samples/sampleRecords';
+import { waitForBackgroundWork } from '../../test/signedInDevice';
 import { startDevice } from '../../test/startDevice';
-import { waitForIdle } from '../../test/trainingFixtures';
 import { getItem } from '../domain/getItem';
 import { listMoveOptions } from '../domain/training/moveOptions';
 
 type Device = Awaited<ReturnType<typeof startDevice>>;
 
+const DAY_MS = 86_400_000;
 const RACE_DATE = '2027-04-04';
 const FIRST_ID = 'session-2027-01-11';
 const RESULT = {
@@ -22,7 +23,7 @@ async function startWithPlan(services?: Device['services']): Promise<Device> {
     raceDate: RACE_DATE,
     trainingWeekdays: [1, 3, 6],
   });
-  await waitForIdle();
+  await waitForBackgroundWork();
   return device;
 }
 
@@ -39,7 +40,7 @@ async function updateProfile(
   changes: Parameters<Device['stores']['profile']['updateProfile']>[0],
 ) {
   await device.stores.profile.updateProfile(changes);
-  await waitForIdle();
+  await waitForBackgroundWork();
 }
 
 describe('rebuilding', () => {
@@ -77,7 +78,7 @@ describe('rebuilding', () => {
     const previousPace = getPace();
 
     await device.stores.races.saveRace(buildRace({ totalSec: 4000 }));
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(getPace()).toBeLessThan(previousPace - 30);
   });
@@ -88,7 +89,7 @@ describe('rebuilding', () => {
     writtenPairs.length = 0;
 
     await device.restart();
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(writtenPairs.filter(([key]) => /sessions|trainingPlans/.test(key))).toEqual([]);
   });
@@ -97,7 +98,7 @@ describe('rebuilding', () => {
     const device = await startDevice({
       profile: { raceDate: RACE_DATE, trainingWeekdays: [1, 3] },
     });
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(getSessions(device)).toEqual([]);
   });
@@ -106,7 +107,7 @@ describe('rebuilding', () => {
     const device = await startWithPlan();
     await device.stores.profile.updateProfile({ raceDate: '2027-04-18' });
     device.services.keyValueStore.setFailure('write');
-    await waitForIdle();
+    await waitForBackgroundWork();
     expect(device.stores.training.state.getState().hasRebuildError).toBe(true);
 
     device.services.keyValueStore.setFailure('none');
@@ -160,11 +161,23 @@ describe('sessions', () => {
     });
 
     await device.stores.training.moveSession(session, getItem(options, 1));
-    await waitForIdle();
+    await waitForBackgroundWork();
 
     expect(getSessions(device).slice(0, 2)).toMatchObject([
       { id: 'session-2027-01-13', date: '2027-01-11' },
       { id: FIRST_ID, date: '2027-01-13' },
     ]);
+  });
+
+  it('keeps a missed session of an earlier schedule on the day it is moved to', async () => {
+    const device = await startWithPlan();
+    device.services.clock.jump(DAY_MS);
+    await updateProfile(device, { raceDate: '2027-04-18' });
+    const option = { date: '2027-01-14', swappedSession: null, breaksRecovery: false };
+
+    await device.stores.training.moveSession(getItem(getSessions(device), 0), option);
+    await waitForBackgroundWork();
+
+    expect(findSession(device, FIRST_ID)?.date).toBe('2027-01-14');
   });
 });

@@ -3,7 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Session, WorkoutResult } from '../domain/schemas/session';
 import { toLocalDate } from '../domain/time/localDate';
 import type { PlanSettings } from '../domain/training/buildPlan';
+import { getSessionSource } from '../domain/training/generateSessions';
 import type { MoveOption } from '../domain/training/moveOptions';
+import { findStoredPlan } from '../domain/training/planQueries';
 import type { StoreContext } from './StoreContext';
 import {
   buildPlanEntries,
@@ -66,8 +68,10 @@ export function createTrainingStore(context: StoreContext) {
   }
 
   function moveSession(session: Session, { date, swappedSession }: MoveOption): Promise<void> {
+    // A missed session of an earlier schedule joins the current one, or a rebuild would remove it.
+    const plan = findStoredPlan(records.state.getState().trainingPlans);
     return repository.save('sessions', [
-      { ...session, date },
+      { ...session, ...(plan && { source: getSessionSource(plan) }), date },
       ...(swappedSession ? [{ ...swappedSession, date: session.date }] : []),
     ]);
   }

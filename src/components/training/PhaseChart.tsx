@@ -33,7 +33,11 @@ interface PhaseChartProps {
 /** A bar for each week's planned minutes, colored by phase. */
 export function PhaseChart({ weeks, selectedIndex, onSelect }: PhaseChartProps) {
   const { t } = useTranslation();
-  const maxMinutes = Math.max(1, ...weeks.map(week => week.plannedMinutes));
+  // A taper bar fills at most half the height, so that a taper-only plan also looks light.
+  const maxMinutes = Math.max(
+    1,
+    ...weeks.map(week => week.plannedMinutes * (week.phase === 'taper' ? 2 : 1)),
+  );
   const scale = Math.min(1, FULL_SIZE_WEEK_COUNT / weeks.length);
   const phases = uniq(weeks.map(week => week.phase)).map(phase => ({
     phase,
@@ -75,9 +79,16 @@ export function PhaseChart({ weeks, selectedIndex, onSelect }: PhaseChartProps) 
           );
         })}
       </Row>
-      <Row gap="xs">
+      <Row>
         {phases.map(({ phase, label, count }) => (
-          <View key={phase} style={[styles.phase, { flexGrow: count }]}>
+          <View
+            key={phase}
+            style={[
+              styles.phase,
+              phase === 'peak' && styles.shrink,
+              { width: `${(100 * count) / weeks.length}%` },
+            ]}
+          >
             <Text
               variant="caption"
               weight="semibold"
@@ -96,6 +107,7 @@ export function PhaseChart({ weeks, selectedIndex, onSelect }: PhaseChartProps) 
 
 const styles = StyleSheet.create({
   column: { flex: 1, justifyContent: 'flex-end' },
-  // A one-week phase is narrower than its label.
-  phase: { flexBasis: 0, minWidth: 42 },
+  // The one-week taper is narrower than its label, and takes the difference from the peak.
+  phase: { minWidth: 40 },
+  shrink: { flexShrink: 1 },
 });

@@ -5,12 +5,18 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../domain/schemas/session';
-import { getDisplayStatus } from '../../domain/training/sessionQueries';
+import { getDisplayStatus, getPlannedMinutes } from '../../domain/training/sessionQueries';
 import { useProfile } from '../../hooks/useRecords';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../locales/format';
-import { getDayLabel, getSessionSummary, getSessionTitle } from '../../locales/sessionText';
+import {
+  formatMinutes,
+  getDayLabel,
+  getMainSetSummary,
+  getSessionSummary,
+  getSessionTitle,
+} from '../../locales/sessionText';
 import { colors } from '../../theme';
 import { ActionCard } from '../ActionCard';
 import { getSessionIcon, SESSION_ACCENTS } from './sessionAppearance';
@@ -23,7 +29,7 @@ const STATUS_ICONS = {
 
 interface SessionCardProps {
   session: Session;
-  /** Follows the day in the line above the title. */
+  /** Replaces the duration of an upcoming session in the line above the title. */
   detail?: string;
 }
 
@@ -40,20 +46,27 @@ export function SessionCard({ session, detail }: SessionCardProps) {
   const sharedProps = {
     icon: getSessionIcon(session),
     title,
-    subtitle: getSessionSummary(session, units),
     onPress: () => navigation.navigate('SessionDetail', { sessionId: session.id }),
   };
 
   if (status !== 'planned') {
     const overline = joinDetails(dayLabel, t(`plan.statuses.${status}`));
-    return <ActionCard {...sharedProps} overline={overline} trailing={STATUS_ICONS[status]} />;
+    return (
+      <ActionCard
+        {...sharedProps}
+        overline={overline}
+        subtitle={getSessionSummary(session, units)}
+        trailing={STATUS_ICONS[status]}
+      />
+    );
   }
   const play = { label: t('plan.start', { session: title }), onPress: () => startSession(session) };
   return (
     <ActionCard
       {...sharedProps}
       accent={SESSION_ACCENTS[session.type]}
-      overline={joinDetails(dayLabel, detail)}
+      overline={joinDetails(dayLabel, detail ?? formatMinutes(getPlannedMinutes(session)))}
+      subtitle={getMainSetSummary(session, units) ?? undefined}
       play={session.date === today ? play : undefined}
     />
   );

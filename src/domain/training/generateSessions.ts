@@ -82,11 +82,7 @@ function buildWorkouts(plan: Draft<TrainingPlan>): FittedWorkout[] {
   });
 }
 
-/**
- * Returns every session of `plan`, earliest first. The result depends only on `plan`, and an id
- * only on its date, so two devices generate the same records.
- */
-export function generateSessions(plan: Draft<TrainingPlan>): Draft<Session>[] {
+function buildSessions(plan: Draft<TrainingPlan>): Draft<Session>[] {
   const source = getSessionSource(plan);
   return buildWorkouts(plan)
     .filter(({ day }) => day.date >= plan.startDate)
@@ -101,4 +97,17 @@ export function generateSessions(plan: Draft<TrainingPlan>): Draft<Session>[] {
       heartRateAvg: null,
       source,
     }));
+}
+
+/** Every edit of a session is checked against the plan, which must not be generated each time. */
+const sessionsByPlan = new WeakMap<Draft<TrainingPlan>, readonly Draft<Session>[]>();
+
+/**
+ * Returns every session of `plan`, earliest first. The result depends only on `plan`, and an id
+ * only on its date, so two devices generate the same records.
+ */
+export function generateSessions(plan: Draft<TrainingPlan>): readonly Draft<Session>[] {
+  const sessions = sessionsByPlan.get(plan) ?? buildSessions(plan);
+  sessionsByPlan.set(plan, sessions);
+  return sessions;
 }

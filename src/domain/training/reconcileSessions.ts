@@ -3,10 +3,10 @@ import { partition } from 'es-toolkit/array';
 import type { Draft } from '../schemas/common';
 import type { Session } from '../schemas/session';
 import type { Athlete, TrainingPlan } from '../schemas/trainingPlan';
-import type { LocalDate } from '../time/localDate';
+import { addCalendarDays, type LocalDate } from '../time/localDate';
 import { buildRecoveryRunSteps } from './fitWorkouts';
 import { generateSessions, getSessionSource } from './generateSessions';
-import { findWeek, isInWeek, listPlanWeeks, type PlanWeek } from './planWeeks';
+import { DAYS_IN_WEEK, findWeek, isInWeek, listPlanWeeks, type PlanWeek } from './planWeeks';
 import { isBesideHardSession, isHardSession, listHardSessions } from './sessionQueries';
 
 const MAX_HARD_SESSIONS_PER_WEEK = 2;
@@ -38,11 +38,16 @@ function listAddedSessions(
   const weeks = listPlanWeeks(plan);
   const keptIds = new Set(kept.map(({ id }) => id));
   const keptDates = new Set(kept.map(({ date }) => date));
+  // The generator spaces its own sessions. Only those near a kept one can conflict.
+  const lastKeptDate = [...keptDates].sort().at(-1);
+  const lastConflictDate = lastKeptDate && addCalendarDays(lastKeptDate, DAYS_IN_WEEK);
   const added: SessionDraft[] = [];
   for (const session of generated) {
     if (!keptIds.has(session.id) && !keptDates.has(session.date)) {
       const needsRecovery =
         isHardSession(session.type) &&
+        lastConflictDate !== undefined &&
+        session.date <= lastConflictDate &&
         (isBesideHardSession(session.date, kept) ||
           isWeekFull(findWeek(weeks, session.date), [...kept, ...added]));
       added.push(needsRecovery ? toEasyRun(session, plan.athlete) : session);
@@ -59,10 +64,11 @@ function refreshSessions(
 ): SessionDraft[] {
   return stored.flatMap(({ id, date, type }) => {
     const session = generated.find(candidate => candidate.id === id);
-    if (!session) {
-      return [];
+    if (session?.type === type) {
+      return [{ ...session, date }];
     }
-    return [{ ...(session.type === type ? session : toEasyRun(session, athlete)), date }];
+    // The type differs in a recovery run, and in a session that was moved in from an earlier plan.
+    return session && type === 'easy_run' ? [{ ...toEasyRun(session, athlete), date }] : [];
   });
 }
 

@@ -1,7 +1,9 @@
+import { addDays } from 'date-fns/addDays';
 import { minBy } from 'es-toolkit/array';
 
+import { getItem } from '../getItem';
 import type { TrainingPlan } from '../schemas/trainingPlan';
-import { getIsoWeekday, type LocalDate } from '../time/localDate';
+import { getIsoWeekday, parseLocalDate, toLocalDate, type LocalDate } from '../time/localDate';
 import { DAYS_IN_WEEK, listWeekDates, type PlanWeek } from './planWeeks';
 
 /** The day before the race is a rest day. */
@@ -27,15 +29,22 @@ export function listTrainingDays(
   weeks: readonly PlanWeek[],
   trainingWeekdays: TrainingPlan['trainingWeekdays'],
 ): TrainingDay[] {
-  return weeks.flatMap(week =>
-    listWeekDates(week).flatMap((date, offset) => {
-      const weekday = getIsoWeekday(date);
-      const daysToRace = (week.weeksToRace + 1) * DAYS_IN_WEEK - 1 - offset;
-      return trainingWeekdays.includes(weekday) && daysToRace >= MIN_DAYS_TO_RACE
-        ? [{ date, daysToRace, isWeekend: weekday >= 6, week }]
-        : [];
-    }),
-  );
+  // Every week starts on the same weekday, so the first gives the offsets of all.
+  const weekLayout = listWeekDates(getItem(weeks, 0))
+    .map((date, offset) => ({ offset, weekday: getIsoWeekday(date) }))
+    .filter(({ weekday }) => trainingWeekdays.includes(weekday));
+
+  return weeks
+    .flatMap(week => {
+      const weekStart = parseLocalDate(week.startDate);
+      return weekLayout.map(({ offset, weekday }) => ({
+        date: toLocalDate(addDays(weekStart, offset)),
+        daysToRace: (week.weeksToRace + 1) * DAYS_IN_WEEK - 1 - offset,
+        isWeekend: weekday >= 6,
+        week,
+      }));
+    })
+    .filter(({ daysToRace }) => daysToRace >= MIN_DAYS_TO_RACE);
 }
 
 /**

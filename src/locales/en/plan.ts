@@ -109,7 +109,7 @@ export const plan = {
     openPlan: 'Open my plan',
   },
   freeWorkout: 'Free workout',
-  freeWorkoutHint: 'Just the timer, pace and heart rate',
+  freeWorkoutHint: 'Timer, pace and heart rate',
   longRun: 'Long run',
   sessionTypes: {
     compromised_run: 'Compromised run',

@@ -61,7 +61,7 @@ describe('Plan', () => {
     await pressControl('Friday', 'checkbox');
     await pressControl('Build my plan');
 
-    expect(screen.getByText('0 of 46 sessions done')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 47 sessions done')).toBeOnTheScreen();
   });
 
   it('builds no plan without a race date', async () => {
@@ -87,7 +87,7 @@ describe('Plan', () => {
 
     await pressControl('Next week');
 
-    expect(screen.getByText('Mon 18 January')).toBeOnTheScreen();
+    expect(screen.getByText(/^Mon 18 January/)).toBeOnTheScreen();
   });
 
   it.each([

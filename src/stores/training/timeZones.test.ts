@@ -1,8 +1,8 @@
 /** @jest-environment <rootDir>/test/timeZoneEnvironment.js */
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
+import { waitForBackgroundWork } from '../../../test/signedInDevice';
 import { startDevice } from '../../../test/startDevice';
-import { waitForIdle } from '../../../test/trainingFixtures';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -33,7 +33,7 @@ describe.each([
     await device.stores.training.savePlanSettings({ raceDate, trainingWeekdays: [1, 5, 6, 7] });
     await device.stores.reminders.updateReminder('training', { enabled: true, time: '07:00' });
     await device.stores.reminders.updateReminder('result', { enabled: true, time: '23:30' });
-    await waitForIdle();
+    await waitForBackgroundWork();
   });
 
   afterAll(() => device.stop());
