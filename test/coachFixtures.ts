@@ -1,6 +1,7 @@
 import { buildProfile, buildRace } from '../dev/samples/sampleRecords';
+import { answerQuestion } from '../src/domain/coach/answerQuestion';
 import { buildSummary } from '../src/domain/coach/buildSummary';
-import type { CoachRequest } from '../src/domain/coach/protocol';
+import { coachRequestSchema, type CoachRequest } from '../src/domain/coach/protocol';
 
 type AthleteData = Partial<Parameters<typeof buildSummary>[0]>;
 
@@ -19,4 +20,9 @@ export function createCoachRequest(
     ...athleteData,
   });
   return { question, summary, recentMessages: [] };
+}
+
+/** A `coachAsk` handler for the fake backend: the real engine, without the subscription check. */
+export function respondAsCoach(request: unknown) {
+  return answerQuestion(coachRequestSchema.parse(request));
 }

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import {
   answerMedical,
   answerRaceDay,
@@ -60,12 +62,13 @@ export function answerQuestion(request: CoachRequest): CoachAnswer {
   const namedRaces = findNamedRaces(request.question, summary.races);
   const {
     finding,
+    list = [],
     nextStep,
     keyPhrase,
     bars = [],
     race,
   } = ANSWER_WRITERS[classification.intent]({ ...classification, namedRaces }, summary);
-  const text = `${finding.filter(Boolean).join(' ')}\n\n${nextStep}`;
+  const text = compact([compact(finding).join(' '), list.join('\n'), nextStep]).join('\n\n');
   return {
     text,
     details: {

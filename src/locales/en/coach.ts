@@ -16,7 +16,7 @@ export const coach = {
 
   consent: {
     title: 'What the coach sees',
-    intro: 'To answer you, Splitline sends its server:',
+    intro: 'To answer you, the app sends this to our server:',
     questions: 'Your question',
     questionsDetail: 'With the last few messages',
     races: 'Up to 12 races',

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { CoachMessage } from '../../domain/schemas/coachMessage';
-import { spacing } from '../../theme';
+import { colors, spacing, withOpacity } from '../../theme';
 import { AnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
@@ -48,11 +49,20 @@ export function MessageList({ messages }: { messages: readonly CoachMessage[] })
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
       />
+      <LinearGradient colors={[colors.canvas, withOpacity('canvas', 0)]} style={styles.fade} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: spacing.gap,
+    pointerEvents: 'none',
+  },
   item: { paddingHorizontal: spacing.margin, paddingTop: spacing.gap },
 });

@@ -11,6 +11,8 @@ export interface Answer {
   /** The sentences of the first paragraph, with the athlete's figures. Absent ones are skipped. */
   finding: readonly (string | false | null | undefined)[];
   bars?: readonly AnswerBar[];
+  /** Lines between the finding and the next step. */
+  list?: readonly string[];
   nextStep: string;
   /** The words of the finding that are drawn in bold, beside its figures. */
   keyPhrase?: string;

@@ -150,6 +150,7 @@ export function answerUnknown(): Answer {
   return {
     finding: [
       'That one is beyond me. I can help with your splits, pacing, target time, heart rate, training, station technique and race day.',
+      'For anything about your health, ask a doctor.',
     ],
     nextStep: 'Try “Where do I lose the most time?” or “How should I pace my next race?”',
   };

@@ -51,14 +51,13 @@ function describeSplit({ durationSec, referenceSec }: SegmentLoss, peersName: st
 
 function describeTotalGain(losses: readonly SegmentLoss[], gainSec: number | null): string | null {
   const totalSec = sumLosses(losses);
-  const names = joinList(losses.map(({ segmentIndex }) => getSegmentName(segmentIndex)));
-  const total = `Matching them on ${names} is worth ${formatDuration(totalSec)}`;
+  const total = `Matching them ${losses.length > 1 ? 'on these' : 'there'} is worth ${formatDuration(totalSec)}`;
   if (gainSec === null) {
     return losses.length > 1 ? `${total}.` : null;
   }
   return totalSec >= gainSec
     ? `${total}, which covers what you’re after.`
-    : `${total}. The other ${formatDuration(gainSec - totalSec)} has to come from getting fitter all round.`;
+    : `${total}. The other ${formatDuration(gainSec - totalSec)} has to come from fitness.`;
 }
 
 /** Names a loss that the ranking leaves out, when it is larger than the ranking's first. */

@@ -145,7 +145,7 @@ export const answerPacing: AnswerWriter = (question, summary) => {
   const firstRunSec = getItem(targetsSec, getSegmentIndex(0, 'run'));
   const lastRunSec = getItem(targetsSec, getSegmentIndex(ROUND_COUNT - 1, 'run'));
   const stationSplits = listSegmentIndexes('station').map(
-    index => `${getSegmentKeyPhrase(index)} ${formatDuration(getItem(targetsSec, index))}`,
+    index => `${formatDuration(getItem(targetsSec, index))} ${getSegmentKeyPhrase(index)}`,
   );
   const race = findGoalRace(question, summary);
   const hasFaded = race !== undefined && fadesMoreThanMost(race);
@@ -153,11 +153,10 @@ export const answerPacing: AnswerWriter = (question, summary) => {
   return {
     finding: [
       `For ${formatDuration(targetSec)}, start your runs at ${startPace} and let them ease to ${formatRunPace(lastRunSec, summary.units)} by the last.`,
-      `Stations: ${stationSplits.join(', ')}.`,
-      `That leaves ${formatDuration(sumByKind(targetsSec).transition)} for transitions.`,
       hasFaded &&
         `At ${getRaceName(race)} your runs faded more than most, which usually means too fast a start.`,
     ],
+    list: [...stationSplits, `${formatDuration(sumByKind(targetsSec).transition)} all transitions`],
     nextStep: `Go no faster than ${startPace} on the first two runs, however easy it feels. Enter this target in Race Setup to see every split as you race.`,
     race: hasFaded ? race : undefined,
   };

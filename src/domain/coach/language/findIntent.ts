@@ -15,10 +15,10 @@ const WEIGHTS = { topic: 16, decisive: 8, strong: 4, moderate: 2, weak: 1 };
 const STRENGTHS = Object.keys(WEIGHTS) as (keyof IntentPhrases)[];
 /** Overlapping phrases of one intent add little, so that many hints do not beat a clear request. */
 const SUPPORTING_MATCH_SHARE = 0.2;
-/** A close resemblance to an intent's examples (about 0.25) counts like a strong phrase. */
+/** A similarity of 0.16 to an intent's examples counts like a strong phrase. */
 const SIMILARITY_WEIGHT = 25;
 /** Below this, a question shares only filler with the examples. */
-const MIN_SCORE = 3;
+const MIN_SCORE = 2.75;
 
 const MEDICAL_MATCHERS = MEDICAL_PHRASES.map(compilePhrase);
 const NON_MEDICAL_PATTERNS = NON_MEDICAL_PHRASES.map(compileSequence);

@@ -1,4 +1,4 @@
-import { FILLER_WORDS, WORD_REPLACEMENTS } from '../phrases/vocabulary';
+import { FILLER_WORDS, IDIOM_REPLACEMENTS, WORD_REPLACEMENTS } from '../phrases/vocabulary';
 
 const replacements = new Map(Object.entries(WORD_REPLACEMENTS));
 
@@ -15,7 +15,11 @@ export function normalizeText(text: string): string {
 
 /** Returns the words of normalized text, with shorthand spelled out and fillers dropped. */
 export function splitWords(normalizedText: string): string[] {
-  return (normalizedText.match(/[a-zA-Z0-9]+/g) ?? [])
+  const literalText = IDIOM_REPLACEMENTS.reduce(
+    (text, [idiom, replacement]) => text.replace(idiom, replacement),
+    normalizedText,
+  );
+  return (literalText.match(/[a-zA-Z0-9]+/g) ?? [])
     .flatMap(word => (replacements.get(word) ?? word).split(' '))
     .filter(word => !FILLER_WORDS.has(word));
 }

@@ -3,6 +3,9 @@ import type { IntentPhrases } from './IntentPhrases';
 export const trainingAdvice: IntentPhrases = {
   topic: ['practice|drill|train ... transitions|roxzone'],
   decisive: [
+    'off_season|offseason|pre_season|preseason',
+    'build|develop|increase ... endurance|strength|stamina|power|capacity|fitness',
+    'only have|got ... TIME|AMOUNT|hour|days',
     'cut_back|ease_off|taper|reduce|train ... week|weeks|days before',
     'day off',
     'between now and',
@@ -71,6 +74,8 @@ export const raceDay: IntentPhrases = {
     'nervous|nerves|anxious|anxiety|jitters|butterflies|freaking_out|terrified|bricking',
   ],
   strong: [
+    'shorts_or|vest|socks|shirt|headphones',
+    'in my bag',
     'race_day|raceday|race_morning|race_week|on_day|pre_race|start_line|start_pen|my_wave|my_heat|start_time|check_in|bag_drop|venue|checklist',
     'eat|breakfast|carbs|gel|gels|fuel|fueling|fuelling|nutrition|caffeine|hydrate|hydration|electrolytes|salt|drink',
     'shoes|trainers_for|sneakers|footwear|gloves|wear|kit|gear|outfit|pack_for|to_pack|i_pack|bring',
@@ -89,6 +94,7 @@ export const raceDay: IntentPhrases = {
 /** Topics beyond the coach, which would otherwise match a stray word of another intent. */
 export const unknown: IntentPhrases = {
   decisive: [
+    'girlfriend|boyfriend|rent|landlord|boss|divorce',
     'subscription|refund|password|login|log_in|sign_in|account|billing|invoice|export|sync|bluetooth|app|dark_mode|notifications|strava',
     'weather|joke|poem|recipe|movie|film|song|playlist|netflix|bitcoin|crypto|stocks|election|president|homework|translate|python|javascript|email|capital_of|restaurant|pizza|flight|tickets|taxes|laptop|printer|horoscope|credit|park|car|phone',
     'football|soccer|basketball|tennis|golf|cricket|rugby|nba|nfl|world_cup|super_bowl|premier_league|world_record|who_won',

@@ -26,6 +26,7 @@ export const raceComparison: IntentPhrases = {
     'this time & last time',
   ],
   moderate: [
+    'against',
     'stack|put|line ... against|next_to',
     'vs|versus|compare|comparison',
     'last|previous time',
@@ -40,6 +41,8 @@ export const trend: IntentPhrases = {
     '{changed}|changed|progression|times|going|look ... over|across|through ... time|season|year|months|races|history & my|i|me',
   ],
   strong: [
+    'which|what direction|way ... my',
+    'last|past NUMBER|few|six|twelve|two months|years',
     'am|have i ... improve|progress|stall|stuck|peaked|going_backwards|declining',
     'am|have i ... get|got|gotten|become ... {changed}',
     'if|whether i am ... improve|progress|get',
@@ -96,9 +99,14 @@ export const benchmark: IntentPhrases = {
 
 export const targetFeasibility: IntentPhrases = {
   decisive: [
+    'best|worst case',
+    'if i raced|race ... what ... would|could',
+    'what would i ... if i raced',
     'TIME|goal|target & realistic|unrealistic|achievable|doable|feasible|attainable|reachable|possible|ambitious|within_reach|out_of_reach|in_reach|on_cards|delusional|dreaming|pipe_dream|kidding|crazy|stretch|chance|odds|likely',
   ],
   strong: [
+    'expect ... clock|finish|time',
+    'any hope|chance',
     'am i on|heading|set for',
     'what do you think i will',
     'my ceiling|potential',
@@ -125,6 +133,9 @@ export const targetFeasibility: IntentPhrases = {
 
 export const pacing: IntentPhrases = {
   decisive: [
+    'time budget|allowance|allocation',
+    'clock ... say|read|show|at',
+    'should i & off_start|off_line|go_with|first_lap|settle_in',
     'TIME & {run}|{station}|splits ... need|should|have_to|look_like',
     'how long ... spend|take|have & TIME',
     'what|which ... pace|splits|split|speed|split_times|run_times|station_times ... should|need|must|required|aim|hold',

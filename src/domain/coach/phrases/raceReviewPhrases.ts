@@ -9,6 +9,7 @@ export const weakestSegments: IntentPhrases = {
     'rank|list|order|sort ... station|segments|weaknesses ... worst|weakest',
   ],
   strong: [
+    'where ... minutes|seconds go|went',
     '{what} ... work|focus ... first|most|biggest',
     'sabotage|ruin|wreck|kill ... my time|finish|race|result',
     'stand out ... bad',
@@ -50,6 +51,10 @@ export const weakestSegments: IntentPhrases = {
 
 export const strongestSegments: IntentPhrases = {
   decisive: [
+    '{what} is carrying me|my',
+    '{what} am|do|did i gain ... most',
+    'not suck|terrible|rubbish|bad at',
+    'already solid|good|strong|fine',
     'rank|list|order|sort ... station|segments ... best',
     'strongest',
     'strongest|strengths_are|my_strengths $',
@@ -106,6 +111,9 @@ export const segmentAnalysis: IntentPhrases = {
 
 export const runFatigue: IntentPhrases = {
   decisive: [
+    'wheels ... off & after|late|run',
+    'after run NUMBER & slow|die|fade|gone|never|downhill',
+    'each|every {run} ... slower|worse',
     'slower|slow|worse ... each|every {run}|round',
     '{run} ... start slowing',
     'run|running fatigue|fade|decay|degradation|drop_off|dropoff|drift|slowdown',
@@ -135,7 +143,7 @@ export const runFatigue: IntentPhrases = {
 
 export const heartRate: IntentPhrases = {
   decisive: ['my ticker'],
-  topic: ['heart|heartrate|heartbeat|hr|bpm|pulse|hrmax|maxhr|beats_per'],
+  topic: ['cardiac drift', 'heart|heartrate|heartbeat|hr|bpm|pulse|hrmax|maxhr|beats_per'],
   strong: [
     'threshold|anaerobic|redline|red_line|red_zone|in_red|hrv|chest_strap',
     'zone 1|3|4|5|three|four|five',
@@ -152,6 +160,7 @@ export const heartRate: IntentPhrases = {
 export const transitions: IntentPhrases = {
   topic: ['transition|roxzone|rox_zone'],
   decisive: [
+    'not|neither running ... not|nor|or ... station|working',
     'rox|rockzone|rock_zone|changeover|change_over',
     'time|long|slow|walk|faff|dawdle|rest|seconds|minutes ... between ... station|runs|exercises|segments',
   ],

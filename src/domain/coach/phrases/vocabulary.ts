@@ -118,3 +118,11 @@ export const FILLER_WORDS = new Set(
   `the a an really actually just exactly please pls plz honestly basically literally currently
   usually always generally very ever absolutely totally completely roughly lol`.split(/\s+/),
 );
+
+/** Idioms whose words would otherwise name a station. */
+export const IDIOM_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/\bin a row\b/g, 'consecutively'],
+  [/\bpush(ing|ed)? (it |myself )?(too )?hard(er)?\b/g, 'go hard'],
+  [/\bpull(ing|ed)? (it |that |this )?off\b/g, 'achieve'],
+  [/\bcarry(ing)? (on|over)\b/g, 'continue'],
+];
