@@ -53,6 +53,21 @@ describe('recovery', () => {
     }
   });
 
+  it('reopens as an unsaved race after a kill within the undo window of the finish', async () => {
+    const device = await startRace();
+    for (const stepSec of ON_TARGET_STEPS_SEC) {
+      await pressAfter(device, stepSec);
+    }
+
+    device.stop();
+    device.services.clock.jump(60_000);
+    await device.restart();
+
+    expect(device.stores.raceDraft.state.getState().drafts).toMatchObject([
+      { race: { totalSec: 5400, complete: true } },
+    ]);
+  });
+
   it('adds 600 s for ten minutes with the screen locked', async () => {
     const device = await startRace();
 

@@ -109,6 +109,9 @@ export function createLiveTimerStore(
   function catchUp() {
     dispatch({ type: 'tick' });
     void syncTracking();
+    if (state.getState().hasWriteError) {
+      void persistActivity();
+    }
   }
 
   /** Returns false, and changes nothing, while another activity exists. */

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration, formatSign, formatSignedDuration } from '../../domain/time/formatDuration';
-import { getDeltaSec, getProjectedFinishSec, isProjectionEarly } from '../../domain/timer/readings';
+import {
+  getDeltaSec,
+  getProjectedFinishSec,
+  isOver,
+  isProjectionEarly,
+} from '../../domain/timer/readings';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
@@ -17,16 +22,19 @@ const MAX_DELTA_IN_SECONDS = 999;
 function ProjectedFinish({ source }: { source: ActivitySource }) {
   const { t } = useTranslation();
   const projectedSec = useActivity(source, ({ program, timer }) =>
-    Math.round(getProjectedFinishSec(program, timer) ?? 0),
+    isOver(timer) ? null : Math.round(getProjectedFinishSec(program, timer) ?? 0),
   );
   const isEarly = useActivity(source, ({ program, timer }) => isProjectionEarly(program, timer));
+  if (projectedSec === null) {
+    return null;
+  }
   return (
     <Column accessible align="flex-end">
       <Text variant="label" color="softText" maxFontSizeMultiplier={1.1}>
         {t(isEarly ? 'liveRace.delta.earlyEstimate' : 'liveRace.delta.projected')}
       </Text>
       <Text variant="metric" color={isEarly ? 'softText' : 'text'} isNumeric>
-        {formatDuration(projectedSec ?? 0)}
+        {formatDuration(projectedSec)}
       </Text>
     </Column>
   );

@@ -9,7 +9,7 @@ import { colors, spacing } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Stack';
 import { Text } from '../Text';
-import { getStepStyle } from './stepStyle';
+import { getStepStyle, hasLongLabel } from './stepStyle';
 import { useIsShortScreen } from './useIsShortScreen';
 
 /** What follows a transition. Without `step`, that is the finish line. */
@@ -20,6 +20,7 @@ export function NextStepCard({ step }: { step: Step | undefined }) {
     ? getStepStyle(step)
     : { color: 'action' as const, icon: Flag };
   const name = step?.label.toLowerCase() ?? t('liveRace.steps.finishLine');
+  const nameVariant = isShort ? 'metric' : 'title';
   const targetSec = step?.targetSec ?? null;
   const details = joinDetails(
     step?.detail,
@@ -32,10 +33,10 @@ export function NextStepCard({ step }: { step: Step | undefined }) {
       gap={isShort ? 'md' : 'sm'}
       style={[styles.card, isShort && styles.short]}
     >
-      <StepIcon size={isShort ? 56 : 96} color={colors[color]} />
+      <StepIcon size={isShort ? 64 : 96} color={colors[color]} />
       <Column align={isShort ? 'flex-start' : 'center'} style={styles.text}>
         <Text
-          variant={isShort ? 'figure' : 'title'}
+          variant={step && hasLongLabel(step) ? 'figure' : nameVariant}
           weight="bold"
           align={isShort ? 'left' : 'center'}
         >

@@ -4,11 +4,8 @@ import type { Step } from '../../domain/timer/program';
 import { colors } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
-import { getStepStyle } from './stepStyle';
+import { getStepStyle, hasLongLabel } from './stepStyle';
 import { useIsShortScreen } from './useIsShortScreen';
-
-/** Longer labels, such as "Burpee broad jump", use a smaller size to stay on one line. */
-const MAX_LARGE_LABEL_LENGTH = 12;
 
 /** The step's pictogram and name. `children` replaces its detail at the end of the row. */
 export function StepHeader({ step, children }: { step: Step; children?: ReactNode }) {
@@ -18,7 +15,7 @@ export function StepHeader({ step, children }: { step: Step; children?: ReactNod
       <StepIcon size={useIsShortScreen() ? 30 : 40} color={colors[color]} />
       <Text
         role="heading"
-        variant={step.label.length > MAX_LARGE_LABEL_LENGTH ? 'figure' : 'metric'}
+        variant={hasLongLabel(step) ? 'figure' : 'metric'}
         weight="bold"
         color={color}
         fill

@@ -55,6 +55,7 @@ export const finish = {
     shift: '{{sign}}{{seconds}}\u00a0s',
     earlier: '{{seconds}} seconds earlier',
     later: '{{seconds}} seconds later',
+    lapTime: '{{lap}} time',
     range: 'Enter a time from 0:00 to {{time}}.',
     apply: 'Apply changes',
     empty: {

@@ -57,7 +57,7 @@ export const liveRace = {
   menu: {
     title: 'The clock is still running',
     missedPress: 'I missed a press',
-    missedPressHint: 'Moves on to {{step}} and estimates the split',
+    missedPressHint: 'Estimates the split. Next: {{step}}',
     end: 'End race',
     discard: 'Discard race',
   },
@@ -79,9 +79,9 @@ export const liveRace = {
       'Splitline uses your location only while the timer runs, for pace and distance. Your route is never stored. The timer works without it.',
     allow: 'Use location',
     skip: 'Start without it',
-    off: 'Location is off: no live pace, but timing works.',
+    off: 'Location is off, so there’s no live pace.',
     notificationTitle: 'Splitline is timing you',
     notificationBody: 'Pace and distance keep updating while the screen is locked.',
   },
-  writeFailed: 'Can’t save your progress. Keep the app open.',
+  writeFailed: 'Can’t save progress. Keep the app open.',
 } as const;

@@ -68,7 +68,7 @@ export function BoundaryEditor({ race, lapIndex, onSubmit }: BoundaryEditorProps
         </Text>
         {durationSec !== null && (
           <Input
-            label={label}
+            label={t('finish.fix.lapTime', { lap: label })}
             isTime
             isInvalid={isTyped && hasError}
             selectTextOnFocus

@@ -12,7 +12,7 @@ async function openStoredRaceSplits() {
   const services = await renderApp({ races: [buildRace({ name: 'Berlin' })] });
   await pressControl('History', 'tab');
   await pressControl(/Berlin/);
-  await pressControl('More');
+  await pressControl('Race options');
   await pressControl(/Fix splits/);
   return services;
 }
@@ -25,7 +25,7 @@ describe('Fix splits', () => {
     await pressControl('Fix splits');
     await pressControl(/Ski erg/);
     await pressControl('Move its start', 'radio');
-    await typeText('Into zone 1', '20');
+    await typeText('Into zone 1 time', '20');
     await pressControl('Done');
     await pressControl('Apply changes');
     await pressControl('Save race');
@@ -40,7 +40,7 @@ describe('Fix splits', () => {
     await pressControl('Fix splits');
     await pressControl(/Run 1/);
 
-    await typeText('Run 1', '600');
+    await typeText('Run 1 time', '600');
 
     expect(screen.getByText('Enter a time from 0:00 to 5:20.')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('Fix splits', () => {
     await openStoredRaceSplits();
 
     await pressControl(/Run 1/);
-    await typeText('Run 1', '5');
+    await typeText('Run 1 time', '5');
     await pressControl('Done');
 
     expect(screen.getByText('Run 1 took 0:05. It can’t be under 0:10.')).toBeOnTheScreen();

@@ -128,7 +128,7 @@ describe('Live Race', () => {
 
     await pressThroughSteps(services, [300]);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Can’t save your progress/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Can’t save progress/);
     expect(screen.getByText('Next: ski erg')).toBeOnTheScreen();
   });
 
