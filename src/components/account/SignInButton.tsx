@@ -1,15 +1,18 @@
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../Button';
-import { Text } from '../Text';
+import { Notice } from '../Notice';
 import { AppleLogo } from './AppleLogo';
 
 /** Onboarding stays on screen after a sign-in until a profile arrives from the backup, if any. */
 function BackupSearchStatus() {
   const { t } = useTranslation();
   const { account } = useStores();
+  const signOut = useAsyncAction(account.signOut);
   const outcome = useStore(account.sync.state, ({ lastBackupAt, status }) => {
     if (lastBackupAt !== null) {
       return 'empty';
@@ -17,9 +20,12 @@ function BackupSearchStatus() {
     return status === 'syncing' ? 'searching' : 'unreachable';
   });
   return (
-    <Text aria-live="polite" variant="secondary" color="secondaryText" align="center">
-      {t(`account.backupSearch.${outcome}`)}
-    </Text>
+    <Notice
+      icon={CircleUser}
+      title={t('account.signedIn')}
+      message={signOut.hasFailed ? t('common.saveFailed') : t(`account.backupSearch.${outcome}`)}
+      action={{ label: t('account.signOut.action'), onPress: () => signOut.run() }}
+    />
   );
 }
 

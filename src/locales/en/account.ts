@@ -4,8 +4,8 @@ export const account = {
   signedIn: 'Signed in with Apple',
   backupSearch: {
     searching: 'Looking for your backup…',
-    empty: 'You’re signed in. Fill in your details to get started.',
-    unreachable: 'You’re signed in. We’ll restore your backup as soon as we can reach it.',
+    empty: 'This account has no backup yet. Fill in your details to get started.',
+    unreachable: 'We’ll restore your backup as soon as we can connect.',
   },
   guest: {
     title: 'Back up your races',
@@ -23,6 +23,7 @@ export const account = {
     waiting: 'Waiting to back up',
     lastToday: 'Last backup today at {{time}}',
     lastOnDate: 'Last backup {{date}} at {{time}}',
+    timeFormat: 'h:mm\u00a0a',
     never: 'No backup yet',
     pending_one: '{{count}} change saved only on this phone',
     pending_other: '{{count}} changes saved only on this phone',

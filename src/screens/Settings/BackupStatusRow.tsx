@@ -52,7 +52,7 @@ export function BackupStatusRow() {
       return t('account.backup.never');
     }
     const date = toLocalDate(lastBackupAt);
-    const time = format(lastBackupAt, 'p');
+    const time = format(lastBackupAt, t('account.backup.timeFormat'));
     return date === today
       ? t('account.backup.lastToday', { time })
       : t('account.backup.lastOnDate', { date: formatDate(date, 'date'), time });

@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-
+import * as mockCrypto from 'node:crypto';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { createAppleSignIn } from './appleSignIn';
@@ -9,16 +8,13 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
 }));
 
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual<typeof import('node:crypto')>('node:crypto');
-  return {
-    ...jest.requireActual<object>('expo-crypto'),
-    randomUUID: crypto.randomUUID,
-    getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
-    digestStringAsync: async (algorithm: string, text: string) =>
-      crypto.createHash(algorithm).update(text).digest('hex'),
-  };
-});
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: () => mockCrypto.randomUUID(),
+  getRandomValues: (array: Uint8Array) => mockCrypto.randomFillSync(array),
+  digestStringAsync: async (algorithm: string, text: string) =>
+    mockCrypto.createHash(algorithm).update(text).digest('hex'),
+}));
 
 let authParameters: Record<string, string>;
 
@@ -47,7 +43,7 @@ it('returns the identity token and the authorization code', async () => {
 it('sends Apple the SHA-256 hash of the nonce that it returns', async () => {
   const credential = await createAppleSignIn().requestCredential();
 
-  const expectedHash = createHash('sha256').update(credential?.rawNonce ?? '');
+  const expectedHash = mockCrypto.createHash('sha256').update(credential?.rawNonce ?? '');
   expect(authParameters.nonce).toBe(expectedHash.digest('hex'));
 });
 
