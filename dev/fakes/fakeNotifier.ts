@@ -1,7 +1,7 @@
 import type { LocalNotification, Notifier } from '../../src/services/Notifier';
 import type { PermissionState } from '../../src/services/PermissionState';
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   /** Earliest first. */
   listScheduled(): LocalNotification[];
   setPermission(permission: PermissionState): void;

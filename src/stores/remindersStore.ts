@@ -12,7 +12,7 @@ import type { LocalNotification } from '../services/Notifier';
 import type { PermissionState } from '../services/PermissionState';
 import type { StoreContext } from './StoreContext';
 
-export interface RemindersState {
+interface RemindersState {
   permission: PermissionState;
   hasScheduleError: boolean;
 }
@@ -118,5 +118,3 @@ export function createRemindersStore({ services, repository, records }: StoreCon
     },
   };
 }
-
-export type RemindersStore = ReturnType<typeof createRemindersStore>;

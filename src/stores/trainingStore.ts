@@ -13,7 +13,7 @@ import {
   buildSettingsEntries,
 } from './training/planEntries';
 
-export interface TrainingState {
+interface TrainingState {
   /** True while the stored sessions lag behind the profile because a write failed. */
   hasRebuildError: boolean;
 }

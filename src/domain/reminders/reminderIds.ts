@@ -1,7 +1,7 @@
 const PREFIX = 'reminder/';
 
 /** What a tap on a reminder opens. */
-export type ReminderTarget = { kind: 'training'; sessionId: string } | { kind: 'result' };
+type ReminderTarget = { kind: 'training'; sessionId: string } | { kind: 'result' };
 
 /** Returns the notification id, which encodes `target` so that a tap needs no other payload. */
 export function formatReminderId(target: ReminderTarget): string {

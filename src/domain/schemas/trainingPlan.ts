@@ -8,8 +8,8 @@ import { localDateSchema, recordFields, timestampSchema } from './common';
 /** An athlete has one training plan, with the same id on every device. */
 export const TRAINING_PLAN_ID = deriveId('trainingPlan');
 
-export const MIN_DAYS_PER_WEEK = 2;
-export const MAX_DAYS_PER_WEEK = 6;
+const MIN_DAYS_PER_WEEK = 2;
+const MAX_DAYS_PER_WEEK = 6;
 
 /** ISO weekdays, 1 for Monday. */
 export const trainingWeekdaysSchema = z

@@ -51,7 +51,9 @@ export function countProgress(sessions: readonly Session[]) {
   };
 }
 
-/** Returns the competition logged for `raceDate`. */
+/** Returns the first competition from `raceDate` on. `races` must be newest first. */
 export function findRaceResult(races: readonly Race[], raceDate: LocalDate): Race | null {
-  return races.find(race => race.date === raceDate && race.raceType === 'competition') ?? null;
+  return (
+    races.filter(race => race.date >= raceDate && race.raceType === 'competition').at(-1) ?? null
+  );
 }

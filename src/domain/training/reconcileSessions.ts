@@ -13,7 +13,7 @@ const MAX_HARD_SESSIONS_PER_WEEK = 2;
 
 type SessionDraft = Draft<Session>;
 
-export interface SessionChanges {
+interface SessionChanges {
   saved: SessionDraft[];
   removedIds: string[];
 }

@@ -28,7 +28,7 @@ async function openTodaysSession() {
 }
 
 async function switchOn(name: string) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
+  fireEvent(screen.getByLabelText(name), 'valueChange', true);
   await settleApp();
 }
 
@@ -181,7 +181,7 @@ describe('Reminders', () => {
 
     await switchOn('Training reminder');
 
-    expect(screen.queryByRole('switch', { name: /reminder/ })).toBeNull();
+    expect(screen.queryByLabelText(/reminder$/)).toBeNull();
     expect(screen.getByRole('button', { name: /Notifications are off/ })).toBeOnTheScreen();
   });
 });
