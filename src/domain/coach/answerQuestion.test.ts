@@ -135,6 +135,18 @@ describe('answerQuestion', () => {
   it.each([
     ['there is no race', 'Where do I lose time?', [], 'you haven’t saved one yet'],
     ['a race has no splits', 'How was my row?', [buildRace({ segments: [] })], 'not the splits'],
+    [
+      'a teammate raced the station',
+      'How was my row?',
+      [
+        buildRace({
+          division: 'relay',
+          teamType: 'men',
+          segmentOverrides: { 14: { assigned: false } },
+        }),
+      ],
+      'only have the rounds that you raced',
+    ],
     ['there is one race', 'Am I improving?', [buildRace()], 'so far I have one'],
     [
       'no heart rate was recorded',

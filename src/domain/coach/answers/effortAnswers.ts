@@ -32,12 +32,7 @@ function describeRunFatigue(runFatigue: number): string {
 export const answerRunFatigue: AnswerWriter = (question, summary) => {
   const race = findRace(question, summary, ({ runFatigue }) => runFatigue !== null);
   if (!race?.runFatigue) {
-    return summary.cohort.division === 'relay'
-      ? {
-          finding: ['I measure fade across all eight runs, and in a relay you only run your own.'],
-          nextStep: 'Time a solo race simulation to see how your runs hold up.',
-        }
-      : answerWithoutSplits(summary);
+    return answerWithoutSplits(summary);
   }
   const isFading = fadesMoreThanMost(race);
   const runLosses = rankSegments(race).filter(loss => !isStation(loss) && isNotableLoss(loss));

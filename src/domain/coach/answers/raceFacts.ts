@@ -89,16 +89,23 @@ export function getTypicalTransitionTotalSec(race: RaceSummary): number {
   return sumByKind(race.typicalSec).transition;
 }
 
-export function answerWithoutSplits({ races }: CoachSummary): Answer {
-  return races.length === 0
-    ? {
-        finding: ['I need a finished race to answer that, and you haven’t saved one yet.'],
-        nextStep:
-          'Log a past race from Home (you can paste the official result), or time a full race simulation. Then ask me again.',
-      }
-    : {
-        finding: ['I have your finish time, but not the splits that this question needs.'],
-        nextStep:
-          'Open the race in History, choose Edit and add the splits from your official result. Then ask me again.',
-      };
+export function answerWithoutSplits({ races, cohort }: CoachSummary): Answer {
+  if (races.length === 0) {
+    return {
+      finding: ['I need a finished race to answer that, and you haven’t saved one yet.'],
+      nextStep:
+        'Log a past race from Home (you can paste the official result), or time a full race simulation. Then ask me again.',
+    };
+  }
+  if (cohort.division === 'relay' && races.some(hasSplits)) {
+    return {
+      finding: ['In a relay I only have the rounds that you raced, and they don’t cover that.'],
+      nextStep: 'Ask me about one of your own runs or stations, or where you lose the most time.',
+    };
+  }
+  return {
+    finding: ['I have your finish time, but not the splits that this question needs.'],
+    nextStep:
+      'Open the race in History, choose Edit and add the splits from your official result. Then ask me again.',
+  };
 }

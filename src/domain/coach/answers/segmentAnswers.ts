@@ -126,8 +126,8 @@ export const answerStrongestSegments: AnswerWriter = (question, summary) => {
     bars: createBars(ranking.filter(({ lossSec }) => lossSec < 0).reverse()),
     nextStep:
       isNotableLoss(topLoss) && topLoss !== best
-        ? `Keep it ticking over, and put your spare training time into ${getSegmentName(topLoss.segmentIndex)}, where you give away ${formatDuration(topLoss.lossSec)}.`
-        : 'Keep it ticking over with one short set a week, and put your spare time into running.',
+        ? `Keep it up, and put your spare training time into ${getSegmentName(topLoss.segmentIndex)}, where you give away ${formatDuration(topLoss.lossSec)}.`
+        : 'Maintain it with one short set a week, and put your spare time into running.',
     race,
   };
 };

@@ -5,7 +5,7 @@ import { getSegmentIndex, listSegmentIndexes, ROUND_COUNT, sumByKind } from '../
 import { MAX_FINISH_SEC, MIN_FINISH_SEC } from '../../course/limits';
 import { getItem } from '../../getItem';
 import { buildSegmentTargets } from '../../pacing/buildSegmentTargets';
-import { getVerdict } from '../../prediction/verdict';
+import { getVerdict, type Verdict } from '../../prediction/verdict';
 import { formatDuration } from '../../time/formatDuration';
 import type { CoachSummary, RaceSummary } from '../summary';
 import type { Answer, AnswerWriter, Question } from './Answer';
@@ -58,8 +58,15 @@ function describePrediction({ goal }: CoachSummary): string {
   const { p10Sec, p50Sec, p90Sec, raceCount } = goal.prediction;
   const range = `between ${formatDuration(p10Sec)} and ${formatDuration(p90Sec)}`;
   return raceCount === 0
-    ? `You have no race in this division yet, so I can only go by your age group: typically ${formatDuration(p50Sec)}, and often ${range}.`
+    ? `You have no race in this division yet, so that’s all I can go by. They typically take ${formatDuration(p50Sec)}, and many finish ${range}.`
     : `From your ${formatCount(raceCount, 'race')} I expect about ${formatDuration(p50Sec)}, most likely ${range}.`;
+}
+
+function describeCaveat(verdict: Verdict, targetSec: number, { goal }: CoachSummary): string {
+  if (goal.prediction.raceCount === 0) {
+    return ' for your age group';
+  }
+  return verdict === 'realistic' && targetSec < goal.prediction.p50Sec ? ', on a good day' : '';
 }
 
 function describeRunGap(
@@ -92,7 +99,6 @@ export const answerTargetFeasibility: AnswerWriter = (question, summary) => {
     : [];
   const [topGap] = gaps;
   const hasGap = topGap !== undefined && verdict !== 'comfortable';
-  const isStretch = verdict === 'realistic' && targetSec < summary.goal.prediction.p50Sec;
 
   const nextSteps = {
     comfortable: `You can aim higher: try ${formatDuration(summary.goal.prediction.p50Sec)} in Race Setup.`,
@@ -103,7 +109,7 @@ export const answerTargetFeasibility: AnswerWriter = (question, summary) => {
   };
   return {
     finding: [
-      `${formatDuration(targetSec)} is ${verdict}${isStretch ? ', on a good day' : ''}.`,
+      `${formatDuration(targetSec)} is ${verdict}${describeCaveat(verdict, targetSec, summary)}.`,
       describePrediction(summary),
       describeRunGap(race, targetsSec, summary),
       hasGap && `The biggest station gap to close is on ${getSegmentName(topGap.segmentIndex)}.`,

@@ -29,7 +29,7 @@ export const TRAINING_TOPICS: readonly TopicAdvice[] = [
   {
     phrase: 'no|without|not_have|home ... sled|equipment|access|gym|skierg|rower|machine',
     advice:
-      'You can train the same muscles without the kit: steep hill or treadmill pushes for the sled push, heavy rows and backward drags for the pull, and band pulldowns for the ski erg.',
+      'You can train the same muscles without the equipment: steep hill or treadmill pushes for the sled push, heavy rows and backward drags for the pull, and band pulldowns for the ski erg.',
     nextStep: 'Swap those in at the same effort, and try the real equipment once before race day.',
   },
   {
