@@ -25,7 +25,7 @@ async function connectToFakeServer() {
 
 // The fake server is fast enough for many seeds; the emulators run the real queries and rules.
 describe.each([
-  { backendName: 'the emulators', seed: 0, connect: connectToEmulators },
+  { backendName: 'the emulators', seed: 2, connect: connectToEmulators },
   ...[1, 2, 3, 4, 5, 6, 7, 8].map(seed => ({
     backendName: 'the fake server',
     seed,
