@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import { clickControl, openApp } from './preview';

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { buildSync } from 'esbuild';
 
 import { getBuildOptions } from './buildOptions';

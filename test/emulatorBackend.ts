@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { inMemoryPersistence } from 'firebase/auth';
 
 import { DEV_BASE_PORT, LOOPBACK_HOST } from '../dev/emulators/emulatorAddress';

@@ -4,7 +4,6 @@ import { createWriteStream } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-
 import { context as createBuildContext } from 'esbuild';
 
 import { getBuildOptions } from '../../functions/buildOptions';

@@ -12,7 +12,7 @@ import { createAccountDeletion } from './accountDeletion';
 import type { StoreContext } from './StoreContext';
 import { createSyncStore } from './syncStore';
 
-export interface AccountState {
+interface AccountState {
   /** `unavailable`: the build has no backend. */
   status: 'unavailable' | 'guest' | 'awaitingMerge' | 'signedIn' | 'deleting';
   /** Null for a guest, and until the athlete has confirmed a merge. */

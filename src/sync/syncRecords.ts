@@ -5,7 +5,7 @@ import { createCheckpoint, type SyncCheckpoint } from './syncCheckpoint';
 import { queueAllEntries } from './syncQueue';
 import { throwIfAborted, type SyncRun } from './SyncRun';
 
-export interface SyncResult {
+interface SyncResult {
   checkpoint: SyncCheckpoint;
   /** The records that the server refused. They stay in the queue. */
   refusedCount: number;

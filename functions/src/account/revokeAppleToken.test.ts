@@ -1,5 +1,4 @@
 import { generateKeyPairSync } from 'node:crypto';
-
 import { verify } from 'jsonwebtoken';
 
 import { revokeAppleToken, type AppleClient } from './revokeAppleToken';
