@@ -20,7 +20,7 @@ import type { SubscriptionStore } from './subscriptionStore';
 
 const ANSWER_TIMEOUT_MS = 25_000;
 
-export type FailureReason = 'dailyLimit' | 'subscription' | 'noAnswer';
+type FailureReason = 'dailyLimit' | 'subscription' | 'noAnswer';
 
 interface CoachState {
   hasConsent: boolean;

@@ -6,8 +6,8 @@ import { MAX_RACE_NAME_LENGTH } from './race';
 
 export const MAX_ANSWER_LENGTH = 4000;
 export const MAX_BOLD_PHRASE_COUNT = 24;
-export const MAX_BOLD_PHRASE_LENGTH = 40;
-export const MAX_BAR_COUNT = 4;
+const MAX_BOLD_PHRASE_LENGTH = 40;
+const MAX_BAR_COUNT = 4;
 
 const answerBarSchema = z.object({
   segmentIndex: z

@@ -72,7 +72,7 @@ export function createBars(losses: readonly SegmentLoss[]): AnswerBar[] {
 }
 
 /** Returns the timed runs, in race order. */
-export function listRunsSec(durationsSec: SegmentDurations): number[] {
+function listRunsSec(durationsSec: SegmentDurations): number[] {
   return compact(listSegmentIndexes('run').map(index => durationsSec[index]));
 }
 
