@@ -41,8 +41,8 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
-    // Spoken cues continue with the screen locked. The location plugin adds its own mode.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    // Speech and the strap continue with the screen locked. The location plugin adds its own mode.
+    infoPlist: { UIBackgroundModes: ['audio', 'bluetooth-central'] },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(type => ({
@@ -64,6 +64,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark-monochrome.png',
       backgroundColor: CANVAS_COLOR,
     },
+    permissions: [
+      // Declared here so that the Bluetooth plugin does not limit them to Android 11 and earlier.
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      // Without it, the alert at the end of a timed step can arrive minutes late.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     // Libraries and the project template declare these; the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -10,6 +10,16 @@ const SMALL_VIEWPORT = { width: 320, height: 568 };
 const executablePath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
+export function createPreviewServer(port: number, expoFlags = '') {
+  return {
+    command: `npx expo start dev --port ${port} ${expoFlags}`,
+    url: `http://127.0.0.1:${port}`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    reuseExistingServer: true,
+    timeout: 180_000,
+  };
+}
+
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -25,15 +35,10 @@ export default defineConfig({
     { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
     { name: 'screenshots-390', testDir: 'e2e/screenshots' },
     { name: 'screenshots-320', testDir: 'e2e/screenshots', use: { viewport: SMALL_VIEWPORT } },
+    { name: 'screenshots-large-text', testDir: 'e2e/screenshots' },
   ],
   webServer: [
-    {
-      command: `npx expo start dev --port ${PREVIEW_PORT}`,
-      url: PREVIEW_URL,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-      reuseExistingServer: true,
-      timeout: 180_000,
-    },
+    createPreviewServer(PREVIEW_PORT),
     {
       command: 'npm run emulators',
       url: 'http://127.0.0.1:9402/demo-splitline/us-central1/appleSignInRedirect',

@@ -7,7 +7,7 @@ import { createClipboard } from '../src/services/device/clipboard';
 import { createImageCapture } from '../src/services/device/imageCapture';
 import { createKeyValueStore } from '../src/services/device/keyValueStore';
 import { createFiles } from '../src/services/device/files';
-import { createBrowserFiles } from './browserFiles';
+import { createBrowserFiles, createBrowserImageCapture } from './browserServices';
 import { createDevBackend } from './emulators/devBackend';
 import { createFakeServices } from './fakes/createFakeServices';
 import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
@@ -17,7 +17,10 @@ import { seedAthlete, type Athlete } from './samples/seedAthlete';
 
 /** Returns the dev entry's services, and the controls that the panel and the browser tests use. */
 export async function createDevPhone() {
-  const diskStore = createKeyValueStore();
+  const isBrowser = Platform.OS === 'web';
+  // A browser's local storage holds about 5 MB, too little for the 1,000 races of a benchmark.
+  const isInMemory = isBrowser && location.search.includes('storage=memory');
+  const diskStore = isInMemory ? createFakeKeyValueStore() : createKeyValueStore();
   const storedPairs = await diskStore.read(await diskStore.listKeys());
   const keyValueStore = createFakeKeyValueStore(storedPairs, diskStore);
   const clock = await startRunningClock(diskStore);
@@ -28,10 +31,13 @@ export async function createDevPhone() {
     clock,
     backend: createDevBackend(),
     clipboard: createClipboard(),
-    files: Platform.OS === 'web' ? createBrowserFiles() : createFiles(),
-    imageCapture: createImageCapture(),
+    files: isBrowser ? createBrowserFiles() : createFiles(),
+    imageCapture: isBrowser ? createBrowserImageCapture() : createImageCapture(),
   };
 
+  if (platform === 'ios') {
+    services.watchLink.setStatus('ready');
+  }
   createAppLifecycle().onForeground(services.appLifecycle.enterForeground);
 
   const isAppOpenState = createStore<boolean>(() => true);
@@ -48,6 +54,7 @@ export async function createDevPhone() {
   /** Replaces everything on the phone. Null is a fresh install. */
   function loadAthlete(athlete: Athlete | null) {
     return restartApp(async () => {
+      services.watchLink.reset();
       await keyValueStore.remove(await keyValueStore.listKeys());
       if (athlete !== null) {
         await seedAthlete(services, athlete);

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Touchable } from '../../src/components/Touchable';
 import { colors, radii, spacing, withOpacity } from '../../src/theme';
 import type { DevPhone } from '../createDevPhone';
+import { FakeWatch } from '../watch/FakeWatch';
 import { ControlGroup } from './ControlGroup';
 import { CueLog } from './CueLog';
 import { listPanelControls } from './panelControls';
@@ -27,6 +28,7 @@ export function DevPanel({ phone }: { phone: DevPhone }) {
       )}
       <View style={[styles.panel, !isSideBySide && !isOpen && styles.hidden]}>
         <ScrollView contentContainerStyle={[styles.content, !isSideBySide && styles.insetContent]}>
+          {phone.services.platform === 'ios' && <FakeWatch watchLink={phone.services.watchLink} />}
           {listPanelControls(phone).map(control => (
             <ControlGroup key={control.title} {...control} />
           ))}

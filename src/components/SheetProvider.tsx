@@ -2,6 +2,8 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsSheetOpenContext } from '../hooks/useIsSheetOpen';
+
 /** Registers an open sheet, and returns the function that unregisters it. */
 export const RegisterSheetContext = createContext<() => () => void>(() => () => undefined);
 
@@ -19,7 +21,7 @@ export function SheetProvider({ children }: { children: ReactNode }) {
     <RegisterSheetContext value={registerSheet}>
       <PortalProvider>
         <View aria-hidden={openSheetCount > 0} style={styles.app}>
-          {children}
+          <IsSheetOpenContext value={openSheetCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </PortalProvider>
     </RegisterSheetContext>

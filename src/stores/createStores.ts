@@ -24,6 +24,7 @@ export function createStores(context: StoreContext, deleteLocalData: () => Promi
   const benchmarks = createBenchmarksStore(context, { subscription });
   const pacing = createPacingStore(context);
   const training = createTrainingStore(context);
+  const reminders = createRemindersStore(context);
   const liveTimer = createLiveTimerStore(context, { preferences });
   const raceDraft = createRaceDraftStore(context, { liveTimer, training });
   const workout = createWorkoutStore(context, { liveTimer, training });
@@ -41,8 +42,8 @@ export function createStores(context: StoreContext, deleteLocalData: () => Promi
     liveTimer,
     raceDraft,
     workout,
-    reminders: createRemindersStore(context),
-    sensors: createSensorsStore(context),
+    reminders,
+    sensors: createSensorsStore(context, { liveTimer, reminders }),
     coach: createCoachStore(context, { subscription, benchmarks }),
     watch: createWatchStore(context, { preferences, subscription, pacing, raceDraft, workout }),
     dataExport: createDataExportStore(context, { subscription }),

@@ -1,5 +1,6 @@
 import { sum } from 'es-toolkit/math';
 
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 import { ON_TARGET_STEPS_SEC, TEST_PACING_PLAN } from '../../test/timerFixtures';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
@@ -7,8 +8,6 @@ import type { Activity } from '../domain/timer/activity';
 import { getElapsedMs, getHeartRateBpm, getStepIndex } from '../domain/timer/readings';
 
 type Device = Awaited<ReturnType<typeof startDevice>>;
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function startRace(services = createFakeServices()) {
   const device = await startDevice({}, services);

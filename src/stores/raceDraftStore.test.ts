@@ -1,13 +1,12 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeKeyValueStore } from '../../dev/fakes/fakeKeyValueStore';
 import storedValues from '../../test/fixtures/timer-format-1.json';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 import { createFinishedActivity, TEST_PACING_PLAN } from '../../test/timerFixtures';
 import { getElapsedMs } from '../domain/timer/readings';
 
 type Device = Awaited<ReturnType<typeof startDevice>>;
-
-const flushPromises = () => new Promise(setImmediate);
 
 function listDraftIds({ stores }: Device): string[] {
   return stores.raceDraft.state.getState().drafts.map(draft => draft.race.id);

@@ -1,7 +1,7 @@
 import { sign } from 'jsonwebtoken';
 
 import { createFakeProof } from '../../../dev/fakes/fakeProof';
-import { createAppleTestAuthority, createAppleTransaction } from '../../../test/appleTestAuthority';
+import { createAppleTestAuthority, createAppleTransaction } from '../../test/appleTestAuthority';
 import { createAppleVerifier } from './appleVerifier';
 
 const { verifier, signPayload, signNotification } = createAppleTestAuthority();

@@ -4,7 +4,7 @@ import {
   createPlayPurchase,
   startPlayTestServer,
   type PlayTestServer,
-} from '../../../test/playTestServer';
+} from '../../test/playTestServer';
 import { toEntitlement } from './subscription';
 
 let play: PlayTestServer;

@@ -5,13 +5,13 @@ import type { CallableRequest } from 'firebase-functions/https';
 
 import { APP_IDENTIFIER, type PurchaseProof } from '../../../src/domain/schemas/entitlement';
 import { getAdminFirestore } from '../../../test/adminFirestore';
-import { createAppleTestAuthority, createAppleTransaction } from '../../../test/appleTestAuthority';
+import { createAppleTestAuthority, createAppleTransaction } from '../../test/appleTestAuthority';
 import { createCoachRequest } from '../../../test/coachFixtures';
 import {
   createPlayPurchase,
   startPlayTestServer,
   type PlayTestServer,
-} from '../../../test/playTestServer';
+} from '../../test/playTestServer';
 import { createCoachAsk } from '../coach/createCoachAsk';
 import { createSubscriberGuard } from './createSubscriberGuard';
 import { handleAppleNotification, handlePlayNotification } from './storeNotifications';

@@ -39,10 +39,10 @@ function toText(durationSec: number | null | undefined): string {
   return durationSec ? formatDuration(durationSec) : '';
 }
 
-export function getNewRaceValues(profile: Profile, today: LocalDate): RaceFormValues {
+export function getNewRaceValues(profile: Profile, date: LocalDate): RaceFormValues {
   return {
     name: '',
-    date: today,
+    date,
     division: profile.division,
     teamType: profile.teamType,
     raceType: 'competition',

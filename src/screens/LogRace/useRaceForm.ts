@@ -9,6 +9,7 @@ import {
 } from '../../domain/raceForm/raceFormValues';
 import { listRaceFormIssues } from '../../domain/raceForm/validateRaceForm';
 import type { Race } from '../../domain/schemas/race';
+import { usePlanState } from '../../hooks/usePlanState';
 import { useProfile } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
@@ -19,6 +20,8 @@ export interface RaceFieldProps {
 export function useRaceForm(storedRace: Race | null) {
   const profile = useProfile();
   const today = useToday();
+  const planState = usePlanState();
+  const defaultDate = planState.kind === 'awaitingResult' ? planState.raceDate : today;
   const schema = z.custom<RaceFormValues>().superRefine((values, context) => {
     listRaceFormIssues(values, storedRace).forEach(issue =>
       context.addIssue({ code: 'custom', ...issue }),
@@ -26,7 +29,9 @@ export function useRaceForm(storedRace: Race | null) {
   });
   return useForm<RaceFormValues>({
     resolver: zodResolver(schema),
-    defaultValues: storedRace ? getStoredRaceValues(storedRace) : getNewRaceValues(profile, today),
+    defaultValues: storedRace
+      ? getStoredRaceValues(storedRace)
+      : getNewRaceValues(profile, defaultDate),
     mode: 'onBlur',
   });
 }
