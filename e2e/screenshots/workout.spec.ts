@@ -14,9 +14,15 @@ async function openStrapSearch(page: Page) {
 }
 
 test('a planned session from the start to its summary', async ({ page }) => {
-  await openApp(page, 'free');
+  await openApp(page, 'newcomer');
+  // The sample plan has a compromised run on this Monday.
+  await page.evaluate(() => {
+    const { clock } = devPhone.services;
+    clock.setSpeed(0);
+    clock.jump(new Date(2027, 0, 11, 9).getTime() - clock.now());
+    return devPhone.loadSampleAthlete('free');
+  });
   await clickControl(page, 'Plan', 'tab');
-  await page.evaluate(() => devPhone.services.clock.setSpeed(0));
   await page
     .getByRole('button', { name: /^Start Compromised run/ })
     .last()

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
@@ -15,7 +15,6 @@ import {
 } from '../../../test/renderApp';
 import { startDevice } from '../../../test/startDevice';
 import { createWorkoutSetup, seedSession } from '../../../test/workoutFixtures';
-import { getItem } from '../../domain/getItem';
 
 /** Opens the app on a workout that has just started, with a paired strap. */
 async function openRunningWorkout(services = createPhone()) {
@@ -37,12 +36,12 @@ async function endWorkout(services: FakeServices) {
   await pressControl('End workout');
 }
 
-/** Presses Start on the first session of `title` in a generated plan. */
+/** Starts this week's session of `title` from its detail screen. */
 async function startPlannedSession(title: string, raceDate = '2027-03-06') {
   const services = await renderApp({ profile: { raceDate }, hasPlan: true });
   await pressControl('Plan', 'tab');
-  fireEvent.press(getItem(screen.getAllByRole('button', { name: `Start ${title}` }), 0));
-  await settleApp();
+  await pressControl(new RegExp(`^(?!Start).*${title}`));
+  await pressControl('Start on phone');
   return services;
 }
 
