@@ -6,10 +6,6 @@ export function encodeResult(activity: Activity, version: number = MESSAGE_VERSI
   return JSON.stringify({ version, type: 'result', activity });
 }
 
-export function encodeMirror(activity: Activity | null): string {
-  return JSON.stringify({ version: MESSAGE_VERSION, type: 'mirror', activity });
-}
-
 /** Starts the race that the fake watch has received, and waits out its countdown. */
 export function startWatchRace({ watchLink: { watch }, clock }: FakeServices): void {
   const option = watch.state.getState().context?.race;

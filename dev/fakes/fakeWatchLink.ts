@@ -106,7 +106,6 @@ export function createFakeWatchLink({
     setInRange: (isInRange: boolean) => connection.setState({ isInRange }),
     /** Delivers any text, whatever the connection, as a late or foreign message would arrive. */
     addToInbox,
-    emitMirror: mirrors.emit,
     /** Erases the watch and both queues. */
     reset() {
       queues.save(EMPTY_QUEUES);

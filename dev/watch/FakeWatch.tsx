@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Chip } from '../../src/components/Chip';
-import { Column, Row } from '../../src/components/Stack';
+import { Column } from '../../src/components/Stack';
 import { Text } from '../../src/components/Text';
 import { isFinal } from '../../src/domain/timer/readings';
 import { colors } from '../../src/theme';
 import type { FakeWatchLink } from '../fakes/fakeWatchLink';
+import { ControlGroup } from '../panel/ControlGroup';
 import type { WatchSimulator } from './createWatchSimulator';
 import { LiveView } from './LiveView';
 import { StartList } from './StartList';
 import { SummaryView } from './SummaryView';
 import { WatchText } from './WatchText';
-
-const CONNECTIONS = [
-  { label: 'Connected', status: 'ready', isInRange: true },
-  { label: 'Out of range', status: 'ready', isInRange: false },
-  { label: 'Not installed', status: 'notInstalled', isInRange: true },
-  { label: 'Not paired', status: 'notPaired', isInRange: true },
-] as const;
 
 function WatchApp({ watch }: { watch: WatchSimulator }) {
   const { option, countdownSec, activity } = useStore(watch.state);
@@ -41,36 +34,32 @@ function WatchApp({ watch }: { watch: WatchSimulator }) {
 
 /** Draws the simulated watch and its connection controls. The watch runs without this view. */
 export function FakeWatch({ watchLink }: { watchLink: FakeWatchLink }) {
-  const current = useStore(watchLink.connection);
-  if (current.status === 'unsupported') {
-    return null;
-  }
+  const { connection, watch } = watchLink;
+  const isInstalled = useStore(connection, ({ status }) => status !== 'notInstalled');
   return (
-    <Column gap="sm" align="center">
+    <Column gap="sm">
       <View testID="fake-watch" style={styles.watch}>
-        {current.status === 'notInstalled' ? (
+        {isInstalled ? (
+          <WatchApp watch={watch} />
+        ) : (
           <WatchText size={15} color="secondaryText" align="center">
             Splitline isn’t installed
           </WatchText>
-        ) : (
-          <WatchApp watch={watchLink.watch} />
         )}
       </View>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" align="center">
         Tap to advance. Hold for the menu.
       </Text>
-      <Row role="radiogroup" aria-label="Watch connection" gap="xs" justify="center" wrap>
-        {CONNECTIONS.map(({ label, ...connection }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={
-              connection.status === current.status && connection.isInRange === current.isInRange
-            }
-            onPress={() => watchLink.connection.setState(connection)}
-          />
-        ))}
-      </Row>
+      <ControlGroup
+        title="Watch"
+        initialChoice="Connected"
+        choices={{
+          Connected: () => connection.setState({ status: 'ready', isInRange: true }),
+          'Out of range': () => connection.setState({ status: 'ready', isInRange: false }),
+          'Not installed': () => connection.setState({ status: 'notInstalled' }),
+          'Not paired': () => connection.setState({ status: 'notPaired' }),
+        }}
+      />
     </Column>
   );
 }
@@ -80,6 +69,7 @@ const styles = StyleSheet.create({
   watch: {
     width: 216,
     height: 256,
+    alignSelf: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 4,

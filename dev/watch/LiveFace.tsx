@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getStepStyle } from '../../src/components/live/stepStyle';
+import { getStepStyle, hasLongLabel } from '../../src/components/live/stepStyle';
 import { Column, Row } from '../../src/components/Stack';
 import { TimelineBar } from '../../src/components/TimelineBar';
 import { getHeartRateZone } from '../../src/domain/heartRate/zones';
@@ -127,7 +127,11 @@ export function LiveFace({ activity, distanceUnit }: LiveFaceProps) {
   return (
     <Column fill justify="space-between" style={styles.face}>
       <Row gap="xs" justify="space-between">
-        <WatchText size={17} weight="bold" color={getStepStyle(step).color}>
+        <WatchText
+          size={hasLongLabel(step) ? 12 : 17}
+          weight="bold"
+          color={getStepStyle(step).color}
+        >
           {statusLabel[timer.status]}
         </WatchText>
         <Column>

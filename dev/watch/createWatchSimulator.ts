@@ -108,17 +108,19 @@ export function createWatchSimulator({ clock, keyValueStore, sendToPhone }: Simu
     }
   }
 
-  function syncTicks() {
+  function isBusy(): boolean {
     const { option, activity } = state.getState();
-    const isBusy = option !== null && (activity === null || !isFinal(activity.timer));
+    return option !== null && (activity === null || !isFinal(activity.timer));
+  }
+
+  function syncTicks() {
     cancelTicks?.();
-    cancelTicks = isBusy ? clock.setInterval(handleTick, 1000) : undefined;
-    return isBusy;
+    cancelTicks = isBusy() ? clock.setInterval(handleTick, 1000) : undefined;
   }
 
   /** Ignored while an activity is counting down or running. */
   function startCountdown(option: StartOption) {
-    if (!syncTicks()) {
+    if (!isBusy()) {
       save({ option, countdownSec: COUNTDOWN_SEC, activity: null });
       syncTicks();
     }
@@ -146,7 +148,7 @@ export function createWatchSimulator({ clock, keyValueStore, sendToPhone }: Simu
         return save({ outbox: outbox.filter(({ id }) => id !== message.activityId) });
       case 'clear':
         return save({
-          ...(syncTicks() ? {} : IDLE),
+          ...(isBusy() ? {} : IDLE),
           context: null,
           sentOption: null,
           outbox: outbox.filter(({ timer }) => timer.startedAtMs >= message.sentAtMs),
@@ -154,7 +156,16 @@ export function createWatchSimulator({ clock, keyValueStore, sendToPhone }: Simu
     }
   }
 
-  void loaded.then(syncTicks);
+  function resendResults() {
+    for (const activity of state.getState().outbox) {
+      sendToPhone({ version, type: 'result', activity });
+    }
+  }
+
+  void loaded.then(() => {
+    syncTicks();
+    resendResults();
+  });
 
   return {
     state,
@@ -163,11 +174,7 @@ export function createWatchSimulator({ clock, keyValueStore, sendToPhone }: Simu
     dispatch,
     /** Discards a running activity, or leaves the summary of a finished one. */
     closeActivity,
-    resendResults() {
-      for (const activity of state.getState().outbox) {
-        sendToPhone({ version, type: 'result', activity });
-      }
-    },
+    resendResults,
     reset() {
       save(INITIAL_STATE);
       syncTicks();

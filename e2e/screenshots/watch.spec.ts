@@ -2,7 +2,7 @@ import { test, type Page } from '@playwright/test';
 
 import type { TimerAction } from '../../src/domain/timer/timerState';
 import { openRaceSetup, RACE_STEPS_SEC } from '../liveRaceSteps';
-import { advanceClock, captureScreen, clickControl, openApp } from '../preview';
+import { advanceClock, captureScreen, clickControl, openApp, scrollScreen } from '../preview';
 import { setWatchConnection } from '../watchSteps';
 
 async function dispatchOnWatch(
@@ -64,6 +64,7 @@ test('race mirror', async ({ page }) => {
   await clickControl(page, 'Close');
   await clickControl(page, 'Back');
   await advanceClock(page, 60_000);
+  await scrollScreen(page, -2000);
   await captureScreen(page, 'watch-home-live');
   await setWatchConnection(page, 'ready', false);
   await advanceClock(page, 20_000);
@@ -78,7 +79,7 @@ test('race mirror', async ({ page }) => {
 test('session on the watch', async ({ page }) => {
   await openApp(page, 'subscriber');
   await page.evaluate(() => devPhone.services.clock.setSpeed(0));
-  await clickControl(page, / min/);
+  await clickControl(page, /^(Today|Tomorrow|\w+day) · /i);
   await captureScreen(page, 'watch-session-detail');
   await clickControl(page, 'Start on watch');
   await captureScreen(page, 'watch-session-received');

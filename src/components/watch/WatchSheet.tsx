@@ -84,15 +84,22 @@ export function WatchSheet({ title, messageType, isRace, onSend, onClose }: Watc
 
   useEffect(
     () =>
-      watch.mirror.subscribe(
-        (next, previous) => next.activity && !previous.activity && openMirror(),
-      ),
+      watch.mirror.subscribe(({ activity }, previous) => {
+        if (activity !== null && activity.id !== previous.activity?.id) {
+          openMirror();
+        }
+      }),
     [watch],
   );
 
   // A sheet that was left open must not hold back the summary of the race.
   useEffect(
-    () => raceDraft.state.subscribe(({ drafts }) => drafts.length > 0 && close()),
+    () =>
+      raceDraft.state.subscribe(({ drafts }) => {
+        if (drafts.length > 0) {
+          close();
+        }
+      }),
     [raceDraft],
   );
 

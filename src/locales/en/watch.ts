@@ -15,7 +15,7 @@ export const watch = {
     },
     waiting: {
       title: 'Waiting for your watch',
-      message: 'Keep it nearby and open Splitline on it. This keeps sending if you leave.',
+      message: 'Keep it nearby and open Splitline on it. You can close this while you wait.',
     },
     failed: {
       title: 'That didn’t reach your watch',

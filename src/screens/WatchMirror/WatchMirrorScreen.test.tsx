@@ -1,20 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import type { Athlete } from '../../../dev/samples/seedAthlete';
-import {
-  advanceClock,
-  createPhone,
-  pressControl,
-  renderApp,
-  settleApp,
-} from '../../../test/renderApp';
+import { advanceClock, pressControl, renderApp, settleApp } from '../../../test/renderApp';
 import { createFinishedActivity } from '../../../test/timerFixtures';
 import { encodeResult, endWatchActivity, startWatchRace } from '../../../test/watchFixtures';
 import type { WatchStatus } from '../../services/WatchLink';
 
+/** Uses an iPhone's services under both presets, since only an iPhone can pair a watch. */
 function renderWithWatch(status: WatchStatus = 'ready', athlete: Athlete = {}) {
-  const services = createPhone();
+  const services = createFakeServices({ platform: 'ios' });
   services.watchLink.setStatus(status);
   return renderApp(athlete, services);
 }
@@ -91,6 +87,23 @@ describe('sending to the watch', () => {
   });
 });
 
+describe('starting a session on the watch', () => {
+  it('opens the mirror once the watch has counted down', async () => {
+    const services = await renderWithWatch('ready', {
+      profile: { raceDate: '2027-03-06' },
+      hasPlan: true,
+    });
+    await pressControl(/^Today · /);
+    await pressControl('Start on watch');
+    expect(screen.getByText('It’s on your watch')).toBeOnTheScreen();
+
+    await advanceClock(services, 3000);
+    await settleApp();
+
+    expect(screen.getByRole('heading', { name: 'On your watch' })).toBeOnTheScreen();
+  });
+});
+
 describe('the mirror', () => {
   async function openMirror() {
     const services = await renderWithWatch();
@@ -128,7 +141,7 @@ describe('the mirror', () => {
 describe('a message from the watch', () => {
   it('opens Finish Summary only after an open form is closed', async () => {
     const { watchLink } = await renderWithWatch();
-    await pressControl(/Log race|Log a race/);
+    await pressControl(/Log a race/);
     await actOnWatch(() => watchLink.addToInbox(encodeResult(createFinishedActivity())));
     expect(screen.queryByText('1:30:00')).not.toBeOnTheScreen();
 

@@ -67,5 +67,5 @@ export function WatchMirrorScreen({ navigation }: ScreenProps<'WatchMirror'>) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.margin, paddingVertical: spacing.sm },
-  stale: { opacity: 0.5 },
+  stale: { opacity: 0.78 },
 });

@@ -6,7 +6,7 @@ import type { Services } from '../../services/Services';
 import { createContextMessage } from './createContextMessage';
 import { createSessionOption, type WatchSources } from './createStartOptions';
 
-export type DeliveryStatus = 'waiting' | 'received' | 'failed';
+type DeliveryStatus = 'waiting' | 'received' | 'failed';
 
 /** The last message of each type that the watch confirms. */
 type Deliveries = Record<'context' | 'start', { id: string; status: DeliveryStatus } | null>;
