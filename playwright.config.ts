@@ -21,6 +21,7 @@ export function createPreviewServer(port: number, expoFlags = '') {
 }
 
 export default defineConfig({
+  globalSetup: './e2e/buildPreviewBundle.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,

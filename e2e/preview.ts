@@ -5,7 +5,6 @@ import type { SampleAthleteName } from '../dev/samples/sampleAthletes';
 import type { Athlete } from '../dev/samples/seedAthlete';
 import { enlargeText } from './enlargeText';
 
-const FIRST_LOAD_TIMEOUT_MS = 110_000;
 const ANIMATION_SETTLE_MS = 800;
 
 /** The safe areas of a 390 × 844 and of a 320 × 568 iPhone. */
@@ -40,7 +39,7 @@ export async function openApp(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // A file change must not reload the page in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
-  await page.goto(isInMemory ? '/?storage=memory' : '/', { timeout: FIRST_LOAD_TIMEOUT_MS });
+  await page.goto(isInMemory ? '/?storage=memory' : '/');
   await page.waitForFunction(() => 'devPhone' in globalThis);
   if (!hasPanel) {
     await page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' });
