@@ -55,8 +55,20 @@ export async function startEmulators(address: EmulatorAddress): Promise<Emulator
   cli.stderr.pipe(log, { end: false });
   const closed = new Promise(resolve => cli.once('close', resolve));
 
+  const errorLines: string[] = [];
+  let isShuttingDown = false;
+  const output = createInterface(cli.stdout).on('line', line => {
+    isShuttingDown ||= line.includes('Starting a clean shutdown');
+    if (line.includes('downloading cloud-firestore-emulator')) {
+      console.log('Downloading the Firestore emulator. This happens once.');
+    }
+    if (line.includes('Error:')) {
+      errorLines.push(line);
+    }
+  });
+
   const ready = new Promise<void>((resolve, reject) => {
-    createInterface(cli.stdout).on('line', line => {
+    output.on('line', line => {
       if (line.includes('All emulators ready')) {
         resolve();
       }
@@ -65,8 +77,9 @@ export async function startEmulators(address: EmulatorAddress): Promise<Emulator
       reject(new Error(`Cannot run the Firebase CLI (see README.md): ${error.message}`));
     });
     cli.once('close', exitCode => {
-      if (!cli.killed) {
-        reject(new Error(`The Firebase emulators exited with code ${exitCode}: see ${logPath}`));
+      if (!cli.killed && !isShuttingDown) {
+        const summary = `The Firebase emulators exited with code ${exitCode}: see ${logPath}`;
+        reject(new Error([...errorLines, summary].join('\n')));
       }
     });
   });
@@ -74,7 +87,10 @@ export async function startEmulators(address: EmulatorAddress): Promise<Emulator
   return {
     ready,
     async stop() {
-      cli.kill('SIGINT');
+      // Ctrl-C also reaches the CLI, and a second signal makes it abandon its clean shutdown.
+      if (!isShuttingDown) {
+        cli.kill('SIGINT');
+      }
       await Promise.all([closed, build.dispose()]);
     },
   };
