@@ -1,3 +1,4 @@
+import { createAppleSignInRedirect } from '../../functions/src/account/appleSignInRedirect';
 import { createDeleteAccountData } from '../../functions/src/account/deleteAccountData';
 import { createBenchmarks } from '../../functions/src/benchmarks/createBenchmarks';
 import { createVerifyPurchase } from '../../functions/src/billing/createVerifyPurchase';
@@ -11,8 +12,8 @@ const { billing, guard } = initializeServer({
   google: fakeStoreVerifier,
 });
 
-export { appleSignInRedirect } from '../../functions/src/account/appleSignInRedirect';
-export const deleteAccountData = createDeleteAccountData(fakeAppleTokenRevoker);
+export const appleSignInRedirect = createAppleSignInRedirect();
+export const deleteAccountData = createDeleteAccountData(billing.repository, fakeAppleTokenRevoker);
 export const verifyPurchase = createVerifyPurchase(billing);
 export const benchmarks = createBenchmarks({ guard });
 export const coachAsk = createCoachAsk({ guard });

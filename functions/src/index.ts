@@ -1,6 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 import { onMessagePublished } from 'firebase-functions/pubsub';
 
+import { createAppleSignInRedirect } from './account/appleSignInRedirect';
 import { createAppleTokenRevoker } from './account/createAppleTokenRevoker';
 import { createDeleteAccountData } from './account/deleteAccountData';
 import { createBenchmarks } from './benchmarks/createBenchmarks';
@@ -14,8 +15,11 @@ import { initializeServer } from './initializeServer';
 const verifiers = defineStoreVerifiers();
 const { billing, guard } = initializeServer(verifiers);
 
-export { appleSignInRedirect } from './account/appleSignInRedirect';
-export const deleteAccountData = createDeleteAccountData(createAppleTokenRevoker());
+export const appleSignInRedirect = createAppleSignInRedirect();
+export const deleteAccountData = createDeleteAccountData(
+  billing.repository,
+  createAppleTokenRevoker(),
+);
 export const verifyPurchase = createVerifyPurchase(billing);
 export const benchmarks = createBenchmarks({ guard });
 export const coachAsk = createCoachAsk({ guard, modelConfig: defineModelConfig() });

@@ -16,9 +16,8 @@ const appleResponseSchema = z.object({
 });
 
 /** Apple posts its response to an HTTPS address only. This forwards it to the app, and logs nothing. */
-export const appleSignInRedirect = onRequest(
-  { maxInstances: 10, timeoutSeconds: 10 },
-  (request, response) => {
+export function createAppleSignInRedirect() {
+  return onRequest((request, response) => {
     const appleResponse = appleResponseSchema.safeParse(request.body);
     if (request.method !== 'POST' || !appleResponse.success) {
       response.status(400).send('Expected a form post from Sign in with Apple');
@@ -26,5 +25,5 @@ export const appleSignInRedirect = onRequest(
     }
     const location = `${APPLE_RETURN_URL}?${new URLSearchParams(appleResponse.data).toString()}`;
     response.status(303).set({ Location: location, 'Cache-Control': 'no-store' }).end();
-  },
-);
+  });
+}

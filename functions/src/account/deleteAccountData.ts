@@ -4,18 +4,19 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { releaseSubscriptions } from '../billing/releaseSubscriptions';
+import type { SubscriptionRepository } from '../billing/subscriptionRepository';
+import { parseRequest } from '../parseRequest';
 import type { AppleTokenRevoker } from './AppleTokenRevoker';
 
 const requestSchema = z.object({ authorizationCode: z.string().max(512).nullable() });
 
 /** Every step is idempotent: the client repeats the call until it succeeds. */
-async function deleteAccount(uid: string) {
+async function deleteAccount(repository: SubscriptionRepository, uid: string) {
   const firestore = getFirestore();
   // A deleted user's token stays valid for up to an hour, so the rules check this marker.
   await firestore.doc(`deletedAccounts/${uid}`).set({ deletedAt: FieldValue.serverTimestamp() });
   await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
-  await releaseSubscriptions(firestore, uid);
+  await repository.releaseAccount(uid);
   await getAuth()
     .deleteUser(uid)
     .catch((error: { code?: string }) => {
@@ -25,24 +26,23 @@ async function deleteAccount(uid: string) {
     });
 }
 
-export function createDeleteAccountData(appleTokenRevoker: AppleTokenRevoker) {
-  const options = { maxInstances: 10, timeoutSeconds: 55, secrets: appleTokenRevoker.secrets };
+export function createDeleteAccountData(
+  repository: SubscriptionRepository,
+  appleTokenRevoker: AppleTokenRevoker,
+) {
+  const options = { timeoutSeconds: 55, secrets: appleTokenRevoker.secrets };
 
   return onCall(options, async ({ auth, data }) => {
     if (!auth) {
       throw new HttpsError('unauthenticated', 'deleteAccountData requires a signed-in caller');
     }
-    const request = requestSchema.safeParse(data);
-    if (!request.success) {
-      throw new HttpsError('invalid-argument', z.prettifyError(request.error));
-    }
-    const { authorizationCode } = request.data;
+    const { authorizationCode } = parseRequest(requestSchema, data);
     if (authorizationCode !== null) {
       await appleTokenRevoker.revoke(authorizationCode).catch((error: unknown) => {
         warn('Apple token revocation failed; the deletion continues', { reason: String(error) });
       });
     }
-    await deleteAccount(auth.uid);
+    await deleteAccount(repository, auth.uid);
     return null;
   });
 }
