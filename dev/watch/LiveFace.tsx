@@ -55,7 +55,7 @@ function DeltaRow({ activity: { program, timer } }: { activity: Activity }) {
 
 function NextStepRow({ step }: { step: Step | undefined }) {
   if (step === undefined) {
-    return <WatchText size={20}>Next: finish line</WatchText>;
+    return <WatchText size={20}>Finish line</WatchText>;
   }
   const { color, icon: StepIcon } = getStepStyle(step);
   return (

@@ -291,8 +291,20 @@ describe('delete all data', () => {
     expect(await watchLink.listInbox()).toEqual([]);
   });
 
-  it('acknowledges and drops the result of a race that started earlier', async () => {
-    const { device, services, settle, getDrafts, getWatchState } = await startPairedDevice();
+  it('drops a late result of a race that ended earlier', async () => {
+    const { device, services, watchLink, settle, getDrafts } = await startPairedDevice();
+    const { activity } = JSON.parse(RESULT);
+    services.clock.jump(activity.timer.lastEventAtMs + 1000 - services.clock.now());
+    await device.stores.account.deleteAllData();
+
+    watchLink.addToInbox(RESULT);
+    await settle();
+
+    expect(getDrafts()).toEqual([]);
+  });
+
+  it('keeps a race that was still running on the watch', async () => {
+    const { device, services, settle, getDrafts } = await startPairedDevice();
     startWatchRace(services);
     services.clock.advance(1000);
     await device.stores.account.deleteAllData();
@@ -300,8 +312,7 @@ describe('delete all data', () => {
     endWatchActivity(services);
     await settle();
 
-    expect(getDrafts()).toEqual([]);
-    expect(getWatchState().outbox).toEqual([]);
+    expect(getDrafts()).toHaveLength(1);
   });
 
   it('reads the time of the deletion in format 1', async () => {

@@ -102,7 +102,7 @@ export function createWatchStore(
       await sendContext();
     } else if (message.type === 'result') {
       const { activity } = message;
-      if (activity.timer.startedAtMs >= clearedAtMs) {
+      if (activity.timer.lastEventAtMs >= clearedAtMs) {
         await storeResult(activity);
       }
       mirror.finish(activity.id);
