@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../hooks/useIsCompact';
 import { colors, radii, sizes, spacing, tints, type ColorName } from '../theme';
@@ -48,7 +48,11 @@ export function Button({
       style={[styles.button, { backgroundColor }, isSmall && styles.small, fill && styles.fill]}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {!isLoading && ButtonIcon && hasRoomForIcon && <ButtonIcon size={20} color={colors[color]} />}
+      {!isLoading && ButtonIcon && hasRoomForIcon && (
+        <View>
+          <ButtonIcon size={20} color={colors[color]} />
+        </View>
+      )}
       <Text
         variant={isSmall ? 'secondary' : 'headline'}
         weight="semibold"

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, type Accent } from '../theme';
+import { colors, radii, sizes, withOpacity, type Accent } from '../theme';
 import type { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -41,5 +41,9 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  glass: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider },
+  glass: {
+    backgroundColor: withOpacity('text', 0.11),
+    borderWidth: 1,
+    borderColor: withOpacity('text', 0.1),
+  },
 });

@@ -10,7 +10,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role, and pressed and disabled looks. */
+/** The base of every control: a button role, and pressed and disabled looks. A busy one is not dimmed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable
@@ -19,7 +19,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );
