@@ -38,7 +38,7 @@ function createFix(second: number, northM: number, changes?: Partial<LocationFix
 
 describe.each([
   ['with Doppler speed', true, 45_000],
-  ['from positions alone', false, 90_000],
+  ['from positions alone', false, 65_000],
 ])('a noisy track %s', (_, hasSpeed, settlingTimeMs) => {
   const tracks = SEEDS.map(seed => createNoisyTrack({ ...FIVE_KILOMETERS, seed, hasSpeed }));
 
@@ -102,6 +102,27 @@ describe('filterFix', () => {
     const standingFixes = range(31, 35).map(second => createFix(second, 120, { speedMps: 0 }));
 
     expect(filterTrack([...steadyFixes, ...standingFixes]).at(-1)?.paceSecPerKm).toBeNull();
+  });
+
+  it('follows a change from 4:10 to 5:00/km within 15 s', () => {
+    const speedMps = 1000 / PACE_SEC_PER_KM;
+    const slowerFixes = range(1, 16).map(second =>
+      createFix(30 + second, 120 + speedMps * second, { speedMps }),
+    );
+
+    expect(filterTrack([...steadyFixes, ...slowerFixes]).at(-1)?.paceSecPerKm).toBeCloseTo(300);
+  });
+
+  it('takes the pace from positions when the receiver reports an unknown speed as 0', () => {
+    const fixes = range(70).map(second => createFix(second, 4 * second, { speedMps: 0 }));
+
+    expect(filterTrack(fixes).at(-1)?.paceSecPerKm).toBeCloseTo(250);
+  });
+
+  it('counts the straight line across a gap of a minute', () => {
+    const laterFixes = range(90, 101).map(second => createFix(second, 4 * second));
+
+    expect(measureDistanceM([...steadyFixes, ...laterFixes]) / 400).toBeCloseTo(1, 1);
   });
 
   it('adds no distance from a cached fix of another location', () => {

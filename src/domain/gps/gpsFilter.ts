@@ -5,6 +5,7 @@ import type { LocationFix } from './locationFix';
 import {
   appendInterval,
   getWindowPaceSecPerKm,
+  getWindowSource,
   type Interval,
   type PaceWindow,
 } from './paceWindow';
@@ -18,23 +19,28 @@ const MIN_MOVING_SPEED_MPS = 0.8;
 const SPEED_SAMPLE_COUNT = 5;
 /** A speed further than this from the recent median is a spike. */
 const MAX_SPEED_DEVIATION_MPS = 0.75;
-const SMOOTHING_TIME_CONSTANT_SEC = 4;
+const SMOOTHING_TIME_CONSTANT_SEC = 3;
+/** Limits the noise that the first fix after a short gap brings into the smoothed position. */
+const MAX_SMOOTHING_WEIGHT = 0.5;
 /** Position noise does not reach this displacement, so standing still adds no distance. */
 const MIN_DISPLACEMENT_M = 25;
-/** A longer interval between fixes is a gap: it adds distance but does not enter the pace. */
+/** A longer interval between fixes is a gap: Doppler speed across it adds distance, but no pace. */
 const MAX_FIX_INTERVAL_SEC = 5;
 /** After this long without measured movement, earlier speeds say nothing about the present. */
 const MAX_IDLE_SEC = 30;
 /** After a longer gap, such as from a cached fix, the route is unknown and the filter restarts. */
 const MAX_GAP_SEC = 120;
 
+interface TimedPosition extends Coordinates {
+  timestampMs: number;
+}
+
 export interface GpsFilter {
   lastFix: LocationFix;
-  smoothedPosition: Coordinates;
-  /** The smoothed position and the time up to which distance has been counted. */
-  anchor: { position: Coordinates; timestampMs: number };
-  /** False while the smoothed position rebuilds its lag, which would read as a slower pace. */
-  isLagSteady: boolean;
+  /** Its time is smoothed with it, so that the lag of the smoothing does not bias the pace. */
+  smoothedPosition: TimedPosition;
+  /** The smoothed position up to which distance has been counted. */
+  anchor: TimedPosition;
   recentSpeedsMps: readonly number[];
   paceWindow: PaceWindow;
 }
@@ -47,13 +53,11 @@ interface GpsUpdate {
 }
 
 function startFilter(fix: LocationFix): GpsUpdate {
-  const anchor = { position: fix, timestampMs: fix.timestampMs };
   return {
     filter: {
       lastFix: fix,
       smoothedPosition: fix,
-      anchor,
-      isLagSteady: false,
+      anchor: fix,
       recentSpeedsMps: [],
       paceWindow: [],
     },
@@ -90,20 +94,36 @@ function measureMovement(
   if (speedMps !== null && speedMps > 0 && intervalSec <= MAX_IDLE_SEC) {
     return { source: 'speed', durationSec: intervalSec, distanceM: speedMps * intervalSec };
   }
-  const distanceM = getDistanceM(filter.anchor.position, filter.smoothedPosition);
-  const durationSec = (filter.lastFix.timestampMs - filter.anchor.timestampMs) / 1000;
+  const distanceM = getDistanceM(filter.anchor, filter.smoothedPosition);
+  const durationSec = (filter.smoothedPosition.timestampMs - filter.anchor.timestampMs) / 1000;
   return distanceM >= MIN_DISPLACEMENT_M ? { source: 'position', durationSec, distanceM } : null;
 }
 
+function smoothPosition(
+  previous: TimedPosition,
+  fix: LocationFix,
+  intervalSec: number,
+): TimedPosition {
+  if (intervalSec > MAX_IDLE_SEC) {
+    return fix;
+  }
+  const decay = Math.exp(-intervalSec / SMOOTHING_TIME_CONSTANT_SEC);
+  const weight = Math.min(1 - decay, MAX_SMOOTHING_WEIGHT);
+  return {
+    ...interpolateCoordinates(previous, fix, weight),
+    timestampMs: previous.timestampMs + (fix.timestampMs - previous.timestampMs) * weight,
+  };
+}
+
 function advanceFilter(previous: GpsFilter, fix: LocationFix, intervalSec: number): GpsUpdate {
-  const smoothing = 1 - Math.exp(-intervalSec / SMOOTHING_TIME_CONSTANT_SEC);
   const isGap = intervalSec > MAX_FIX_INTERVAL_SEC;
-  const isIdle = fix.timestampMs - previous.anchor.timestampMs > MAX_IDLE_SEC * 1000;
+  const sinceAnchorSec =
+    (previous.smoothedPosition.timestampMs - previous.anchor.timestampMs) / 1000;
+  const isIdle = Math.max(sinceAnchorSec, intervalSec) > MAX_IDLE_SEC;
   const filter: GpsFilter = {
     lastFix: fix,
-    smoothedPosition: interpolateCoordinates(previous.smoothedPosition, fix, smoothing),
+    smoothedPosition: smoothPosition(previous.smoothedPosition, fix, intervalSec),
     anchor: previous.anchor,
-    isLagSteady: previous.isLagSteady && !isGap,
     recentSpeedsMps:
       fix.speedMps === null
         ? []
@@ -114,17 +134,18 @@ function advanceFilter(previous: GpsFilter, fix: LocationFix, intervalSec: numbe
   const speedMps = getFilteredSpeedMps(filter.recentSpeedsMps);
   const movement = measureMovement(filter, speedMps, intervalSec);
   if (movement !== null) {
-    filter.anchor = { position: filter.smoothedPosition, timestampMs: fix.timestampMs };
-    const isReliable = movement.source === 'speed' ? !isGap : filter.isLagSteady && !isIdle;
+    filter.anchor = filter.smoothedPosition;
+    const isReliable = movement.source === 'speed' ? !isGap : !isIdle;
     if (isReliable) {
       filter.paceWindow = appendInterval(filter.paceWindow, movement);
     }
-    filter.isLagSteady = !isGap;
   }
+  // Android reports an unknown speed as 0, so 0 means standing only while speed is the source.
+  const isStanding = speedMps === 0 && getWindowSource(filter.paceWindow) === 'speed';
   return {
     filter,
     distanceM: movement?.distanceM ?? 0,
-    paceSecPerKm: speedMps === 0 ? null : getWindowPaceSecPerKm(filter.paceWindow),
+    paceSecPerKm: isStanding ? null : getWindowPaceSecPerKm(filter.paceWindow),
   };
 }
 

@@ -7,6 +7,7 @@ import {
   advanceClock,
   createPhone,
   pressControl,
+  readStoredRecords,
   relaunchApp,
   settleApp,
 } from '../../../test/renderApp';
@@ -34,10 +35,14 @@ describe('Live Race', () => {
     const services = await startLiveRace();
     const countDriftHaptics = () =>
       services.haptics.patterns.filter(name => name === 'tooSlow').length;
-    services.locationTracker.setPace(360);
-    // A pace takes a first fix and 15 s of movement.
-    await advanceClock(services, 16_000);
-    expect(screen.getByTestId('pace')).toHaveTextContent('6:00');
+    // The target is 5:04/km, so a pace above 5:19 is more than 5% too slow.
+    services.locationTracker.setPace(304);
+    await advanceClock(services, 60_000);
+    services.locationTracker.setPace(400);
+    await advanceClock(services, 7000);
+    expect(screen.getByTestId('pace')).toHaveTextContent('5:16');
+    await advanceClock(services, 1000);
+    expect(screen.getByTestId('pace')).toHaveTextContent('5:48');
 
     await advanceClock(services, 19_000);
     expect(countDriftHaptics()).toBe(0);
@@ -65,6 +70,15 @@ describe('Live Race', () => {
     await advanceClock(services, 3000 + 4000);
 
     expect(screen.getByTestId('elapsedClock')).toHaveTextContent('0:04');
+  });
+
+  it('starts the clock at the end of the countdown when the phone was locked during it', async () => {
+    const services = await openLiveRace();
+
+    services.clock.jump(62_000);
+    await advanceClock(services, 1000);
+
+    expect(screen.getByTestId('elapsedClock')).toHaveTextContent('1:00');
   });
 
   it('stamps a slow press at its first touch', async () => {
@@ -97,6 +111,21 @@ describe('Live Race', () => {
     await pressControl(/I missed a press/);
 
     expect(screen.getByText('Next: ski erg')).toBeOnTheScreen();
+  });
+
+  it('saves a relay with the team’s total and only the athlete’s own splits', async () => {
+    const services = await startLiveRace({ profile: { division: 'relay', teamType: 'mixed' } });
+
+    await pressThroughSteps(services, [...ON_TARGET_STEPS_SEC.slice(0, 8), 4050]);
+    await advanceClock(services, 5000);
+    await settleApp();
+    await pressControl('Save race');
+
+    const [race] = (await readStoredRecords(services)).races;
+    expect(race).toMatchObject({ division: 'relay', complete: true, totalSec: 5400 });
+    expect(race?.segments.flatMap(segment => segment.durationSec ?? [])).toEqual([
+      300, 40, 335, 300, 40, 335,
+    ]);
   });
 
   it('returns to Race Setup and releases the display after a confirmed discard', async () => {
