@@ -11,6 +11,12 @@ async function finishRace(page: Page, stepDurationsSec: readonly number[]) {
   await advanceClock(page, 5000);
 }
 
+async function endRace(page: Page) {
+  await clickControl(page, 'Options');
+  await clickControl(page, 'End race');
+  await page.getByRole('dialog', { name: 'End the race here?' }).getByText('End race').click();
+}
+
 test('a race from the start to a personal best', async ({ page }) => {
   await openApp(page, ATHLETE);
   await openRaceSetup(page);
@@ -40,6 +46,10 @@ test('a race from the start to a personal best', async ({ page }) => {
   await clickControl(page, 'End race');
   await captureScreen(page, 'live-end');
   await clickControl(page, 'Keep racing');
+  await clickControl(page, 'Options');
+  await clickControl(page, 'Discard race');
+  await captureScreen(page, 'live-discard');
+  await clickControl(page, 'Keep racing');
 
   await pressThroughSteps(page, [6, ...RACE_STEPS_SEC.slice(15)]);
   await captureScreen(page, 'live-finished');
@@ -62,9 +72,7 @@ test('a relay without location that ends early', async ({ page }) => {
   await advanceClock(page, 3_700_000);
   await captureScreen(page, 'live-teammate-write-error');
 
-  await clickControl(page, 'Options');
-  await clickControl(page, 'End race');
-  await page.getByRole('dialog', { name: 'End the race here?' }).getByText('End race').click();
+  await endRace(page);
   await clickControl(page, 'Save as incomplete');
   await captureScreen(page, 'finish-ended-write-error');
 });
@@ -86,4 +94,39 @@ test('a race with a late press', async ({ page }) => {
   await captureScreen(page, 'fix-splits-editor');
   await clickControl(page, 'Done');
   await captureScreen(page, 'fix-splits-changed');
+  await clickControl(page, 'Close');
+  await captureScreen(page, 'fix-splits-discard');
+});
+
+test('a whole relay in miles with a missed press', async ({ page }) => {
+  await openApp(page, {
+    profile: { targetSec: 5400, division: 'relay', teamType: 'mixed', units: 'mi_lb' },
+  });
+  await openRaceSetup(page);
+  await startRace(page);
+  await advanceClock(page, 330_000);
+  await clickControl(page, 'Options');
+  await clickControl(page, /I missed a press/);
+  await pressThroughSteps(page, [5, ...RACE_STEPS_SEC.slice(2, 7)]);
+  await captureScreen(page, 'live-handover');
+  await finishRace(page, [30, 4100]);
+  await captureScreen(page, 'finish-relay');
+  await clickControl(page, 'Fix splits');
+  await clickControl(page, /Out of zone 2/);
+  await captureScreen(page, 'fix-splits-relay');
+});
+
+test('a race that ends during run 1, far behind its target', async ({ page }) => {
+  await openApp(page, { profile: { targetSec: 5400 } });
+  await openRaceSetup(page);
+  await startRace(page);
+  await advanceClock(page, 1_500_000);
+  await captureScreen(page, 'live-far-behind');
+  await endRace(page);
+  await captureScreen(page, 'finish-one-split');
+  await clickControl(page, 'Save as incomplete');
+  await clickControl(page, /25:00/);
+  await clickControl(page, 'Race options');
+  await clickControl(page, /Fix splits/);
+  await captureScreen(page, 'fix-splits-empty');
 });

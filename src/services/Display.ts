@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface Display {
-  /** Keeps the screen on and in portrait until the returned function is called. */
+  /** Locks the screen in portrait, and keeps it on until the returned function is called. */
   holdAwakeAndUpright(): Unsubscribe;
 }

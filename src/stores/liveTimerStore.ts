@@ -124,18 +124,19 @@ export function createLiveTimerStore(
     return true;
   }
 
-  function startClock() {
+  /** `atMs` is the end of the countdown, which is in the past when the app was suspended. */
+  function startClock(atMs = clock.now()) {
     const { pendingSetup } = state.getState();
     if (pendingSetup === null) {
       return;
     }
-    const { state: timer, cues } = startTimer(pendingSetup.program, Math.round(clock.now()));
+    const { state: timer, cues } = startTimer(pendingSetup.program, Math.round(atMs));
     const activity = { ...pendingSetup, id: services.createId(), timer };
     state.setState({ pendingSetup: null, activity });
     motionSource.resetPace();
     playCues(cues);
-    scheduleTick();
     void persistActivity();
+    dispatch({ type: 'tick' });
   }
 
   function start(): Unsubscribe {

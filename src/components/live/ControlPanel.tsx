@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,7 +22,8 @@ import { useActivity } from './useActivity';
 import { LONG_PRESS_MS, useAdvancePress } from './useAdvancePress';
 import { useIsShortScreen } from './useIsShortScreen';
 
-function MuteButton() {
+/** Memoized, because the panel re-renders on every advance. */
+const MuteButton = memo(function MuteButton() {
   const { t } = useTranslation();
   const { preferences } = useStores();
   const isMuted = useStore(preferences.state, state => state.isSpeechMuted);
@@ -33,7 +34,7 @@ function MuteButton() {
       onPress={() => preferences.setSpeechMuted(!isMuted)}
     />
   );
-}
+});
 
 /** Undo, inside a ring that fills over the undo window; otherwise the menu button. */
 function UndoOrMenuButton({ onOpenMenu }: { onOpenMenu: () => void }) {
@@ -99,7 +100,13 @@ export function ControlPanel({ advanceLabel, onOpenMenu, children }: ControlPane
           onLongPress={onOpenMenu}
           style={[styles.advance, { minHeight: isShort ? 60 : 88 }]}
         >
-          <Text variant="section" color="onAccent" align="center" style={styles.label}>
+          <Text
+            variant="section"
+            color="onAccent"
+            align="center"
+            maxFontSizeMultiplier={1.1}
+            style={styles.label}
+          >
             {advanceLabel}
           </Text>
           <ChevronsRight size={26} color={colors.onAccent} />

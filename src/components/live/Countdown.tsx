@@ -12,30 +12,35 @@ import { LiveFigure } from './LiveFigure';
 const COUNTDOWN_SEC = 3;
 
 /** Counts 3, 2, 1 with a haptic on each. A tap completes it at once. */
-export function Countdown({ onComplete }: { onComplete: () => void }) {
+export function Countdown({ onComplete }: { onComplete: (atMs: number) => void }) {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const [remainingSec, setRemainingSec] = useState(COUNTDOWN_SEC);
   const complete = useEffectEvent(onComplete);
 
   useEffect(() => {
-    let count = COUNTDOWN_SEC;
+    // A phone that is locked during the countdown fires the interval late, when it is unlocked.
+    const endsAtMs = clock.now() + COUNTDOWN_SEC * 1000;
     haptics.play('countdown');
     const cancelInterval = clock.setInterval(() => {
-      count -= 1;
+      const count = Math.round((endsAtMs - clock.now()) / 1000);
       if (count > 0) {
         haptics.play('countdown');
         setRemainingSec(count);
       } else {
         cancelInterval();
-        complete();
+        complete(Math.min(endsAtMs, clock.now()));
       }
     }, 1000);
     return cancelInterval;
   }, [clock, haptics]);
 
   return (
-    <Touchable aria-label={t('liveRace.countdown.skip')} onPress={onComplete} style={styles.area}>
+    <Touchable
+      aria-label={t('liveRace.countdown.skip')}
+      onPress={() => onComplete(clock.now())}
+      style={styles.area}
+    >
       <Text variant="title">{t('liveRace.countdown.ready')}</Text>
       <ProgressRing
         progress={(COUNTDOWN_SEC + 1 - remainingSec) / COUNTDOWN_SEC}

@@ -8,7 +8,10 @@ interface LiveFigureProps {
   testID?: string;
 }
 
-/** A number that is readable at full effort. It is already large, so it ignores the text size. */
+/**
+ * A number that is readable at full effort. It is already large, so it ignores the text size.
+ * The caller picks a `fontSize` that fits: `adjustsFontSizeToFit` does not scale a fixed line height.
+ */
 export function LiveFigure({ fontSize, ...textProps }: LiveFigureProps) {
   return (
     <Text
@@ -16,7 +19,6 @@ export function LiveFigure({ fontSize, ...textProps }: LiveFigureProps) {
       weight="bold"
       isNumeric
       numberOfLines={1}
-      adjustsFontSizeToFit
       allowFontScaling={false}
       style={{ fontSize, lineHeight: Math.round(fontSize * 1.14), letterSpacing: -fontSize * 0.03 }}
     />

@@ -74,9 +74,8 @@ function FinishedBanner() {
   );
 }
 
-/** A live race without its controls. It fills a column and re-renders only at a boundary. */
-export function RaceDashboard({ source }: { source: ActivitySource }) {
-  const isShort = useIsShortScreen();
+/** The timeline and the current step: the only part that re-renders at a boundary. */
+function RaceProgress({ source }: { source: ActivitySource }) {
   const steps = useActivity(source, ({ program }) => program.steps);
   const stepIndex = useActivity(source, ({ program, timer }) =>
     isOver(timer) ? program.steps.length : timer.splits.length,
@@ -86,13 +85,23 @@ export function RaceDashboard({ source }: { source: ActivitySource }) {
   }
   const [step, ...laterSteps] = steps.slice(stepIndex);
   return (
-    <Column gap={isShort ? 'sm' : 'margin'} style={styles.grow}>
+    <>
       <StepTimeline steps={steps} stepIndex={stepIndex} />
       {step ? (
         <CurrentStep source={source} step={step} laterSteps={laterSteps} />
       ) : (
         <FinishedBanner />
       )}
+    </>
+  );
+}
+
+/** A live race without its controls. It fills a column. */
+export function RaceDashboard({ source }: { source: ActivitySource }) {
+  const isShort = useIsShortScreen();
+  return (
+    <Column gap={isShort ? 'sm' : 'margin'} style={styles.grow}>
+      <RaceProgress source={source} />
       <DeltaCard source={source} />
       <Row justify="space-between" style={[styles.vitals, !isShort && styles.roomy]}>
         <PaceFigure source={source} />

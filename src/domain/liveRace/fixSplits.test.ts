@@ -74,6 +74,21 @@ describe('isCompleteAfterFix', () => {
 
     expect(isCompleteAfterFix(race, moveBoundary(race, 27, -20))).toBe(false);
   });
+
+  it('is false for a race that ended at the start of the last station', () => {
+    const race = createRace({ stepDurationsSec: ON_TARGET_STEPS_SEC.slice(0, 30) });
+
+    expect(isCompleteAfterFix(race, moveBoundary(race, 29, -15))).toBe(false);
+  });
+
+  it('is false for a relay that ended during the last turn of the teammates', () => {
+    const race = createRace({
+      pacingPlan: TEST_RELAY_PLAN,
+      stepDurationsSec: [1400, 300, 350, 5, ...ON_TARGET_STEPS_SEC.slice(3, 8)],
+    });
+
+    expect(isCompleteAfterFix(race, moveBoundary(race, 2, -330))).toBe(false);
+  });
 });
 
 describe('any sequence of presses, undos and repairs', () => {

@@ -1,5 +1,6 @@
 import { clamp, sumBy } from 'es-toolkit/math';
 
+import { LAST_TRANSITION_INDEX } from '../analysis/comparableDurations';
 import { getItem } from '../getItem';
 import type { Race, Segment } from '../schemas/race';
 import { COURSE_STEPS, type CourseStep, type StepRole } from './courseSteps';
@@ -44,6 +45,11 @@ export function listLaps(segments: readonly Segment[]): Lap[] {
     );
 }
 
+/** False with fewer than two laps, which have no boundary between them. */
+export function hasMovableBoundary(segments: readonly Segment[]): boolean {
+  return listLaps(segments).length >= 2;
+}
+
 /** Returns the limits within which the end of lap `lapIndex` can move. Positive is later. */
 export function getShiftRange(race: TimedRace, lapIndex: number) {
   const laps = listLaps(race.segments);
@@ -81,11 +87,13 @@ export function moveBoundary(race: TimedRace, lapIndex: number, shiftSec: number
   return lengthenLap(segments, getItem(laps, lapIndex + 1), -clampedSec);
 }
 
-/** A stored race that was incomplete only because of an invalid split becomes complete once fixed. */
+/**
+ * A stored race that was incomplete only because of an invalid split becomes complete once fixed.
+ * That needs a timed last exit: without one the timer may have ended early, and the total would be
+ * a false personal best.
+ */
 export function isCompleteAfterFix(race: Race, segments: Segment[]): boolean {
-  const isFullyTimed = race.segments.every(
-    segment => !segment.assigned || segment.durationSec !== null,
-  );
-  const hasReachedFinish = race.complete || (isFullyTimed && findRaceProblem(race) !== null);
+  const isLastExitTimed = getItem(race.segments, LAST_TRANSITION_INDEX).exitSec !== null;
+  const hasReachedFinish = race.complete || (isLastExitTimed && findRaceProblem(race) !== null);
   return hasReachedFinish && findRaceProblem({ ...race, segments }) === null;
 }

@@ -64,6 +64,19 @@ describe('createRaceDraft', () => {
     expect(race.segments[6]).toMatchObject({ assigned: true, durationSec: 300 });
   });
 
+  it('leaves the turns of relay teammates out of the average heart rate', () => {
+    const activity = createFinishedActivity({
+      pacingPlan: TEST_RELAY_PLAN,
+      actions: [
+        { type: 'heartRate', bpm: 80, delaySec: 1 },
+        { type: 'advance', delaySec: 1400 },
+        { type: 'heartRate', bpm: 170, delaySec: 60 },
+      ],
+    });
+
+    expect(createRaceDraft(activity).averageHeartRateBpm).toBe(170);
+  });
+
   it('keeps the cut-short segment of an ended race, as estimated', () => {
     const { race } = createDraft({
       actions: [...toPresses([300, 20]), { type: 'end', delaySec: 90 }],

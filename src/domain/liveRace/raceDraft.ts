@@ -5,8 +5,8 @@ import { heartRateSchema, idSchema } from '../schemas/common';
 import { raceSchema } from '../schemas/race';
 import { toLocalDate } from '../time/localDate';
 import type { Activity } from '../timer/activity';
-import { getElapsedMs, getOverallTotals } from '../timer/readings';
-import { getAverageHeartRateBpm } from '../timer/totals';
+import { getElapsedMs } from '../timer/readings';
+import { addTotals, EMPTY_TOTALS, getAverageHeartRateBpm } from '../timer/totals';
 import { buildSegments } from './buildSegments';
 import { STEPS_PER_ROUND } from './courseSteps';
 import { findRaceProblem, findSegmentProblem, type RaceProblem } from './raceProblem';
@@ -49,6 +49,10 @@ export function createRaceDraft({ id, program, timer, race, sessionId }: Activit
   }
   const { segmentTargets, ...raceFields } = race;
   const courseStepCount = program.steps.flatMap(step => step.courseStepIndexes).length;
+  // A relay athlete rests during the unassigned steps, which would lower the average heart rate.
+  const assignedTotals = timer.splits
+    .filter((_, index) => program.steps[index]?.kind !== 'unassigned')
+    .reduce((sum, split) => addTotals(sum, split.totals), EMPTY_TOTALS);
   const draft: RaceDraft = {
     race: {
       ...raceFields,
@@ -65,7 +69,7 @@ export function createRaceDraft({ id, program, timer, race, sessionId }: Activit
     segmentTargets,
     roundCount: Math.ceil(courseStepCount / STEPS_PER_ROUND),
     isEndedEarly: timer.status !== 'finished',
-    averageHeartRateBpm: getAverageHeartRateBpm(getOverallTotals(timer)),
+    averageHeartRateBpm: getAverageHeartRateBpm(assignedTotals),
   };
   return changeDraft(draft, { segments: buildSegments(id, program.steps, timer) });
 }

@@ -41,7 +41,6 @@ const phrasesSchema = z.object({
   distance: z.string(),
   finish: z.string(),
 });
-export type Phrases = z.infer<typeof phrasesSchema>;
 
 /** Everything that the step timer needs to run a race or a workout, on the phone or the watch. */
 export const programSchema = z.object({

@@ -9,7 +9,7 @@ import { addTotals } from './totals';
 // Every reading is as of the last event. Send a `tick` to bring a state up to date.
 
 const PACE_MAX_AGE_MS = 5000;
-const HEART_RATE_MAX_AGE_MS = 10_000;
+export const HEART_RATE_MAX_AGE_MS = 10_000;
 /** The first course step of round 3. */
 const FIRST_SETTLED_COURSE_STEP_INDEX = 8;
 

@@ -15,7 +15,6 @@ const splitSchema = z.object({
   isEstimated: z.boolean(),
   totals: totalsSchema,
 });
-export type Split = z.infer<typeof splitSchema>;
 
 const sampleSchema = z.object({ value: z.number(), atMs: z.int() });
 export type Sample = z.infer<typeof sampleSchema>;

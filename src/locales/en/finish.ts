@@ -60,7 +60,9 @@ export const finish = {
     apply: 'Apply changes',
     empty: {
       title: 'No splits to fix',
-      message: 'It takes two timed splits to move time between.',
+      message:
+        'Fixing moves time from one split to the next, and this race ended during its first.',
+      action: 'Back to the race',
     },
   },
 } as const;

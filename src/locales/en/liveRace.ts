@@ -55,7 +55,7 @@ export const liveRace = {
   controls: { mute: 'Mute voice', unmute: 'Unmute voice', undo: 'Undo', menu: 'Options' },
   countdown: { ready: 'Get ready', skip: 'Tap to start now' },
   menu: {
-    title: 'The clock is still running',
+    title: 'Clock still running',
     missedPress: 'I missed a press',
     missedPressHint: 'Estimates the split. Next: {{step}}',
     end: 'End race',

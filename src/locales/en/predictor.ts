@@ -30,11 +30,11 @@ export const predictor = {
     comfortable: 'Your target is comfortable',
   },
   margin: {
-    spare: 'It leaves you {{time}} in hand.',
+    spare: 'You have {{time}} to spare.',
     short: 'You need to find {{time}}.',
     level: 'It matches the prediction.',
   },
-  noTarget: { title: 'Set a target time', subtitle: 'See whether it’s within reach' },
+  noTarget: { title: 'Set a target time', subtitle: 'See if it’s within reach' },
   logRace: {
     title: 'Log a race',
     subtitle: 'One {{category}} result makes this your own prediction',

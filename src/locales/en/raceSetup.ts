@@ -15,7 +15,7 @@ export const raceSetup = {
     title: 'Tune to my splits',
     available_one: 'Stations follow your last race',
     available_other: 'Stations follow your last {{count}} races',
-    locked: 'Fit each station to your strengths',
+    locked: 'Plan for your strengths',
     unlock: 'Unlock',
     noRaces: 'Needs one {{category}} race with splits',
     logRace: 'Log one',
@@ -28,7 +28,7 @@ export const raceSetup = {
     row: '{{segment}}, {{split}}, clock {{clock}}',
     teammateRow: '{{segment}}, teammate, {{split}}, clock {{clock}}',
     source:
-      'Built from {{count, number}} real {{division}} results, using the finishers closest to your target. A transition covers the way in and the way out.',
+      'Built from the finishers closest to your target among {{count, number}} real {{division}} results. Each transition covers both the way into the zone and the way out.',
   },
   start: 'Start on phone',
   saveFailed: 'Your splits didn’t save. Check that your phone has free space.',

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { Metric } from '../../components/Metric';
+import { KindTotals } from '../../components/KindTotals';
 import { RaceTimeline } from '../../components/RaceTimeline';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { SEGMENT_KINDS, sumByKind } from '../../domain/course/course';
+import { sumByKind } from '../../domain/course/course';
 import type { RaceDraft } from '../../domain/liveRace/raceDraft';
-import type { Segment } from '../../domain/schemas/race';
-import { formatDuration, formatSignedDuration } from '../../domain/time/formatDuration';
+import { formatSignedDuration } from '../../domain/time/formatDuration';
 import { getDeltaColor } from '../../theme';
 
 function DeltaMetric({ label, deltaSec }: { label: string; deltaSec: number }) {
@@ -30,24 +29,6 @@ function DeltaMetric({ label, deltaSec }: { label: string; deltaSec: number }) {
   );
 }
 
-function KindTotals({ segments }: { segments: readonly Segment[] }) {
-  const { t } = useTranslation();
-  const totalsSec = sumByKind(segments.map(segment => segment.durationSec));
-  return (
-    <Row wrap gap="sm" justify="space-between">
-      {SEGMENT_KINDS.map(kind => (
-        <Metric
-          key={kind}
-          variant="figure"
-          color={kind}
-          label={t(`common.segmentKindTotals.${kind}`)}
-          value={formatDuration(totalsSec[kind])}
-        />
-      ))}
-    </Row>
-  );
-}
-
 interface ComparisonCardProps {
   draft: RaceDraft;
   personalBestDeltaSec: number | null;
@@ -62,7 +43,7 @@ export function ComparisonCard({ draft, personalBestDeltaSec }: ComparisonCardPr
   return (
     <Card gap="md">
       {personalBestDeltaSec === null && targetDeltaSec === null ? (
-        <KindTotals segments={race.segments} />
+        <KindTotals totalsSec={sumByKind(race.segments.map(segment => segment.durationSec))} />
       ) : (
         <Row gap="md" align="flex-start">
           {personalBestDeltaSec !== null && (

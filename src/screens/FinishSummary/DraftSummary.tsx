@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { compareWithPersonalBest } from '../../domain/analysis/personalBests';
+import { hasMovableBoundary } from '../../domain/liveRace/fixSplits';
 import { findDraftProblem, type RaceDraft } from '../../domain/liveRace/raceDraft';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -55,12 +56,15 @@ export function DraftSummary({ draft }: { draft: RaceDraft }) {
     <>
       <FieldError message={save.hasFailed ? t('common.saveFailed') : undefined} />
       <Row gap="gap" align="stretch">
-        <Button
-          label={t('finish.fix.title')}
-          variant={problem?.type === 'segment' ? 'primary' : 'secondary'}
-          fill
-          onPress={() => navigation.navigate('FixSplits')}
-        />
+        {hasMovableBoundary(race.segments) && (
+          <Button
+            label={t('finish.fix.title')}
+            variant={problem?.type === 'segment' ? 'primary' : 'secondary'}
+            // "Save as incomplete" needs more than half of the row.
+            fill={problem === null}
+            onPress={() => navigation.navigate('FixSplits')}
+          />
+        )}
         <Button
           label={t(problem === null ? 'finish.save' : 'finish.saveIncomplete')}
           variant={problem?.type === 'segment' ? 'secondary' : 'primary'}

@@ -42,6 +42,12 @@ describe('Finish Summary', () => {
     ]);
   });
 
+  it('does not offer Fix splits for a race that ended during run 1', async () => {
+    await openFinishSummary([]);
+
+    expect(screen.queryByRole('button', { name: 'Fix splits' })).not.toBeOnTheScreen();
+  });
+
   it('shows a failed save and succeeds on the next try', async () => {
     const services = await openFinishSummary(ON_TARGET_STEPS_SEC);
     services.keyValueStore.setFailure('write');

@@ -57,6 +57,18 @@ describe('Fix splits', () => {
     expect(race?.segments.slice(0, 2)).toMatchObject([{ durationSec: 286 }, { durationSec: 48 }]);
   });
 
+  it('explains that a stored race with one split has nothing to fix', async () => {
+    await openFinishSummary([]);
+    await typeText('Event name', 'Berlin');
+    await pressControl('Save as incomplete');
+    await pressControl(/Berlin/);
+    await pressControl('Race options');
+
+    await pressControl(/Fix splits/);
+
+    expect(screen.getByText('No splits to fix')).toBeOnTheScreen();
+  });
+
   it('blocks a change that would make a complete stored race invalid', async () => {
     await openStoredRaceSplits();
 

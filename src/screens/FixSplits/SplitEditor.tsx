@@ -14,7 +14,7 @@ import { RaceTimeline } from '../../components/RaceTimeline';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { getItem } from '../../domain/getItem';
-import { listLaps, type TimedRace } from '../../domain/liveRace/fixSplits';
+import { hasMovableBoundary, listLaps, type TimedRace } from '../../domain/liveRace/fixSplits';
 import { findSegmentProblem } from '../../domain/liveRace/raceProblem';
 import type { Segment } from '../../domain/schemas/race';
 import { formatDuration } from '../../domain/time/formatDuration';
@@ -49,7 +49,7 @@ export function SplitEditor({ race, mustStayValid, onApply }: SplitEditorProps) 
   const laps = listLaps(segments);
   const problem = findSegmentProblem(segments);
   const header = <NavigationBar title={t('finish.fix.title')} exit="close" />;
-  if (laps.length < 2) {
+  if (!hasMovableBoundary(segments)) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -58,7 +58,7 @@ export function SplitEditor({ race, mustStayValid, onApply }: SplitEditorProps) 
           title={t('finish.fix.empty.title')}
           message={t('finish.fix.empty.message')}
         >
-          <Button label={t('common.back')} onPress={() => navigation.goBack()} />
+          <Button label={t('finish.fix.empty.action')} onPress={() => navigation.goBack()} />
         </EmptyState>
       </Screen>
     );

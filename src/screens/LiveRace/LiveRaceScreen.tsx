@@ -15,13 +15,17 @@ import type { ScreenProps } from '../../navigation/routes';
 import { getAdvanceLabel } from './getAdvanceLabel';
 import { RaceMenu } from './RaceMenu';
 
+/** Subscribes to the label itself, so that an advance does not re-render the whole screen. */
+function RaceControlPanel({ onOpenMenu }: { onOpenMenu: () => void }) {
+  const advanceLabel = useActivity(useStores().liveTimer.state, getAdvanceLabel);
+  return <ControlPanel advanceLabel={advanceLabel ?? ''} onOpenMenu={onOpenMenu} />;
+}
+
 export function LiveRaceScreen({ navigation }: ScreenProps<'LiveRace'>) {
   const { liveTimer, raceDraft } = useStores();
   const isStarting = useStore(liveTimer.state, state => state.pendingSetup !== null);
-  const advanceLabel = useActivity(liveTimer.state, activity =>
-    isFinal(activity.timer) ? null : getAdvanceLabel(activity),
-  );
-  const isClosed = !isStarting && advanceLabel === null;
+  const isActive = useActivity(liveTimer.state, ({ timer }) => !isFinal(timer));
+  const isClosed = !isStarting && !isActive;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
 
@@ -41,7 +45,7 @@ export function LiveRaceScreen({ navigation }: ScreenProps<'LiveRace'>) {
   if (isStarting) {
     return <StartSequence />;
   }
-  if (advanceLabel === null) {
+  if (isClosed) {
     return null;
   }
   return (
@@ -50,7 +54,7 @@ export function LiveRaceScreen({ navigation }: ScreenProps<'LiveRace'>) {
         <RaceDashboard source={liveTimer.state} />
       </AdvanceArea>
       <LiveNotices />
-      <ControlPanel advanceLabel={advanceLabel} onOpenMenu={openMenu} />
+      <RaceControlPanel onOpenMenu={openMenu} />
       <RaceMenu isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </FixedScreen>
   );

@@ -16,9 +16,8 @@ export function RaceMenu({ isOpen, onClose }: { isOpen: boolean; onClose: () => 
   const { liveTimer } = useStores();
   const [question, setQuestion] = useState<'end' | 'discard' | null>(null);
   const isRunning = useActivity(liveTimer.state, ({ timer }) => !isOver(timer));
-  const nextStep = useActivity(
-    liveTimer.state,
-    ({ program, timer }) => program.steps[timer.splits.length + 1],
+  const nextStep = useActivity(liveTimer.state, ({ program, timer }) =>
+    isOpen ? program.steps[timer.splits.length + 1] : undefined,
   );
 
   const items: MenuItem[] = [

@@ -6,16 +6,15 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getRangePercent } from '../../domain/prediction/predictFinishTime';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { colors, spacing } from '../../theme';
 
+const COLUMN_COUNT = 5;
 const BAR_HEIGHT_PER_PERCENT = 4;
 
 /** Shows the range's width by race count, with at least one column after `raceCount`. */
 export function NarrowingCard({ raceCount }: { raceCount: number }) {
   const { t } = useTranslation();
-  const columnCount = useIsCompact() ? 5 : 6;
-  const firstCount = Math.max(0, raceCount + 2 - columnCount);
+  const firstCount = Math.max(0, raceCount + 2 - COLUMN_COUNT);
 
   return (
     <Card gap="md">
@@ -23,7 +22,7 @@ export function NarrowingCard({ raceCount }: { raceCount: number }) {
         {t('predictor.narrowing.title')}
       </Text>
       <Row align="flex-end">
-        {range(firstCount, firstCount + columnCount).map(count => {
+        {range(firstCount, firstCount + COLUMN_COUNT).map(count => {
           const percent = getRangePercent(count);
           const isCurrent = count === raceCount;
           const textColor = isCurrent ? 'run' : 'secondaryText';

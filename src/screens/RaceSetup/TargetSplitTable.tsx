@@ -10,10 +10,12 @@ import { COURSE, type CourseSegment } from '../../domain/course/course';
 import { getItem } from '../../domain/getItem';
 import type { PacingPlanDraft } from '../../domain/schemas/pacingPlan';
 import { formatDuration } from '../../domain/time/formatDuration';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getSegmentLabel } from '../../locales/labels';
 import { colors, MAX_FONT_SCALE, spacing } from '../../theme';
 
 const ICON_SIZE = 24;
+const COMPACT_COLUMN_SCALE = 0.9;
 
 interface TargetRowProps {
   plan: PacingPlanDraft;
@@ -82,9 +84,10 @@ function TargetRow({ plan, segment: { index, kind }, columnStyles }: TargetRowPr
 export function TargetSplitTable({ plan }: { plan: PacingPlanDraft }) {
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.text);
+  const widthScale = fontScale * (useIsCompact() ? COMPACT_COLUMN_SCALE : 1);
   const columnStyles = {
-    split: { minWidth: 44 * fontScale, textAlign: 'right' },
-    clock: { minWidth: 60 * fontScale, textAlign: 'right' },
+    split: { minWidth: 44 * widthScale, textAlign: 'right' },
+    clock: { minWidth: 60 * widthScale, textAlign: 'right' },
   } as const;
 
   return (
