@@ -26,7 +26,7 @@ test('a double tap advances exactly one step', async ({ page }) => {
   await page.getByTestId('advanceArea').dblclick({ delay: 60 });
 
   await expect(page.getByTestId('stepClock')).toHaveText('0:02');
-  await expect(page.getByText('Next: ski erg')).toBeVisible();
+  await expect(page.getByText('Next: ski erg', { exact: true })).toBeVisible();
 });
 
 test('a long press opens the menu without advancing', async ({ page }) => {
@@ -35,5 +35,5 @@ test('a long press opens the menu without advancing', async ({ page }) => {
   await page.getByTestId('advanceArea').click({ delay: 1200 });
 
   await expect(page.getByRole('button', { name: /I missed a press/ })).toBeVisible();
-  await expect(page.getByText('Run 1 of 8')).toBeAttached();
+  await expect(page.getByText('Run 1 of 8', { exact: true })).toBeAttached();
 });

@@ -22,9 +22,10 @@ export function NextStepCard({ step }: { step: Step | undefined }) {
   const name = step?.label.toLowerCase() ?? t('liveRace.steps.finishLine');
   const nameVariant = isShort ? 'metric' : 'title';
   const targetSec = step?.targetSec ?? null;
+  const targetKey = step?.detail ? 'targetInline' : 'target';
   const details = joinDetails(
     step?.detail,
-    targetSec !== null && t('liveRace.steps.targetInline', { time: formatDuration(targetSec) }),
+    targetSec !== null && t(`liveRace.steps.${targetKey}`, { time: formatDuration(targetSec) }),
   );
   return (
     <Card

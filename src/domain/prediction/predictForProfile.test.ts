@@ -1,4 +1,5 @@
 import { buildProfile, buildRace } from '../../../dev/samples/sampleRecords';
+import { predictionSchema } from '../schemas/prediction';
 import { predictForProfile } from './predictForProfile';
 
 const QUERY = { profile: buildProfile(), races: [buildRace()], today: '2027-01-11' };
@@ -26,6 +27,12 @@ describe('predictForProfile', () => {
 
   it('ignores the races when the prediction is not personal', () => {
     expect(predictForProfile({ ...QUERY, isPersonal: false }).basis).toBe('population');
+  });
+
+  it('gives a prediction that matches the exported data model', () => {
+    const prediction = { id: 'prediction-1', createdAt: 1, ...predictForProfile(QUERY) };
+
+    expect(predictionSchema.parse(prediction)).toEqual(prediction);
   });
 
   it('gives no verdict without a target', () => {

@@ -19,7 +19,7 @@ export const finish = {
       personalBest: 'vs personal best',
       sameFinishTime: 'vs similar finishers',
     },
-    none: 'Nowhere. You matched or beat every split.',
+    none: 'You matched or beat every split.',
   },
   details: 'Race details',
   eventName: 'Event name',
@@ -60,8 +60,7 @@ export const finish = {
     apply: 'Apply changes',
     empty: {
       title: 'No splits to fix',
-      message:
-        'Fixing moves time from one split to the next, and this race ended during its first.',
+      message: 'This race ended before its second split began, so there’s no press to move.',
       action: 'Back to the race',
     },
   },
