@@ -69,7 +69,7 @@ test('Race Detail of a race that is locked', async ({ page }) => {
   await openHistory(page, 'subscriber');
   await clickControl(page, /^First race/);
   await page.evaluate(() => devPhone.services.billing.expireSubscription());
-  await page.getByText('Open every race').waitFor();
+  await page.getByText('Saved, but locked').waitFor();
   await captureScreen(page, 'race-detail-locked');
 });
 
@@ -111,7 +111,26 @@ test('"Only total" and incomplete races', async ({ page }) => {
   await captureScreen(page, 'history-one-result');
   await clickControl(page, /^Summer Series/);
   await captureScreen(page, 'race-detail-only-total');
+  await chooseMenuItem(page, 'Share');
+  await captureScreen(page, 'share-race-only-total');
+  await clickControl(page, 'Close');
   await clickControl(page, 'Back');
   await clickControl(page, /^Gym test/);
   await captureScreen(page, 'race-detail-incomplete');
+});
+
+test('A race without transition times', async ({ page }) => {
+  const segmentOverrides = COURSE.map(({ kind }) =>
+    kind === 'transition' ? { durationSec: null } : {},
+  );
+  const race = { ...buildRace({ segmentOverrides }), totalSec: 5071 };
+  await openApp(page, { profile: { units: 'mi_lb' }, races: [race] });
+  await clickControl(page, LAST_RACE);
+  await captureScreen(page, 'race-detail-no-transitions');
+  await chooseMenuItem(page, 'Share');
+  await page.evaluate(() => {
+    devPhone.services.imageCapture.captureView = () => Promise.reject(new Error('Capture failed'));
+  });
+  await clickControl(page, 'Share image');
+  await captureScreen(page, 'share-race-failed');
 });

@@ -46,6 +46,10 @@ test('Settings', async ({ page }) => {
   await clickControl(page, 'Done');
   await clickControl(page, 'Profile and next race');
   await captureScreen(page, 'edit-profile');
+  await page.getByLabel('Target time').fill('500');
+  await page.getByLabel('Maximum heart rate').fill('90');
+  await clickControl(page, /^Save$/);
+  await captureScreen(page, 'edit-profile-errors');
 });
 
 test('A failed read at launch', async ({ page }) => {

@@ -16,7 +16,7 @@ export function KindTotals({ totalsSec }: { totalsSec: Record<SegmentKind, numbe
         <Metric
           key={kind}
           label={t(`common.segmentKindTotals.${kind}`)}
-          value={formatDuration(totalsSec[kind])}
+          value={totalsSec[kind] > 0 ? formatDuration(totalsSec[kind]) : t('common.noValue')}
           color={kind}
           variant="section"
         />

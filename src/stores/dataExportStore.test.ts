@@ -75,6 +75,7 @@ it('reads a file with a byte-order mark and CRLF line endings', async () => {
 it.each([
   ['a file that is cut short', 'damaged', () => text.slice(0, -200)],
   ['one invalid race', 'damaged', () => text.replace(/"totalSec":\d+/, '"totalSec":"fast"')],
+  ['a version that is text', 'damaged', () => text.replace(/(formatVersion":)1/, '$1"1"')],
   ['a newer format', 'newerVersion', () => text.replace('"formatVersion":1', '"formatVersion":2')],
   ['other JSON', 'notAnExport', () => '{"races":[]}'],
   ['a CSV file', 'notAnExport', () => 'date,name\n2026-11-14,Oslo'],
@@ -99,4 +100,12 @@ it('includes an unreadable stored value in the export', async () => {
   services.keyValueStore.values.set('splitline/races/broken', '{"version":1');
   const device = await startDevice({ races: [buildRace()] }, services);
   expect(Object.values(JSON.parse(await exportText(device)).unreadable)).toEqual(['{"version":1']);
+});
+
+it('reports an export that is too large to restore', async () => {
+  const services = createFakeServices();
+  services.keyValueStore.values.set('splitline/races/broken', 'x'.repeat(21 * 1024 * 1024));
+  const device = await startDevice({}, services);
+  await exportText(device);
+  expect(device.stores.dataExport.state.getState().isExportTooLarge).toBe(true);
 });

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   decodeExportFile,
   encodeExportFile,
-  MAX_EXPORT_BYTES,
+  MAX_RESTORE_BYTES,
   type DecodeFailure,
 } from '../domain/export/exportFile';
 import { encodeRacesCsv } from '../domain/export/racesCsv';
@@ -22,7 +22,11 @@ export function createDataExportStore(
   { subscription }: { subscription: SubscriptionStore },
 ) {
   const { clock, files, toast } = services;
-  const state = createStore(() => ({ unreadableCount: 0 }));
+  const state = createStore(() => ({
+    unreadableCount: 0,
+    /** True when the last JSON export exceeded `MAX_RESTORE_BYTES`. */
+    isExportTooLarge: false,
+  }));
 
   function createPrediction() {
     const { profile, races } = records.state.getState();
@@ -49,6 +53,7 @@ export function createDataExportStore(
       prediction: createPrediction(),
       unreadable: Object.fromEntries(await database.readQuarantine()),
     });
+    state.setState({ isExportTooLarge: new TextEncoder().encode(text).length > MAX_RESTORE_BYTES });
     const name = `splitline-${toLocalDate(clock.now())}.json`;
     await files.shareText({ name, mimeType: 'application/json', text });
   }
@@ -85,7 +90,7 @@ export function createDataExportStore(
       if (file === null) {
         return null;
       }
-      return file.sizeBytes > MAX_EXPORT_BYTES
+      return file.sizeBytes > MAX_RESTORE_BYTES
         ? 'tooLarge'
         : restoreFromText(await file.readText());
     } catch {

@@ -7,6 +7,8 @@ export type RaceResult = Draft<Race>;
 /** Times are compared only within one division and team type. */
 export type RaceCategory = Pick<Race, 'division' | 'teamType'>;
 
+export type RaceOrder = Pick<Race, 'id' | 'date' | 'createdAt'>;
+
 /** True when the race counts for personal bests, the trend and the prediction. */
 export function isEligibleRace(race: Pick<Race, 'complete' | 'raceType'>): boolean {
   return race.complete && race.raceType === 'competition';
@@ -22,7 +24,7 @@ export function listEligibleRaces(races: readonly Race[], category: RaceCategory
 }
 
 /** Orders by race date, then by creation time. */
-export function isEarlierRace(race: RaceResult, otherRace: RaceResult): boolean {
+export function isEarlierRace(race: RaceOrder, otherRace: RaceOrder): boolean {
   return race.date === otherRace.date
     ? race.createdAt < otherRace.createdAt
     : race.date < otherRace.date;

@@ -2,8 +2,14 @@ import { uniqWith } from 'es-toolkit/array';
 
 import type { Division } from '../course/division';
 import type { Race } from '../schemas/race';
-import { getUnlockedRaces, type Access } from '../tiers/access';
-import { isEligibleRace, isSameCategory, type RaceCategory } from './eligibleRaces';
+import { getUnlockedRaces, isRaceLocked, type Access } from '../tiers/access';
+import {
+  isEarlierRace,
+  isEligibleRace,
+  isSameCategory,
+  type RaceCategory,
+  type RaceOrder,
+} from './eligibleRaces';
 
 export interface RaceHistory {
   /** The races that the tier may show, newest first. */
@@ -30,4 +36,14 @@ export function selectRaceHistory(
       teamType: race.teamType,
     })),
   };
+}
+
+/** `race` may be new, or an edit of one of `races`. */
+export function isLockedAfterSave(
+  race: RaceOrder,
+  races: readonly Race[],
+  access: Access,
+): boolean {
+  const laterRaces = races.filter(other => other.id !== race.id && isEarlierRace(race, other));
+  return isRaceLocked(race.id, [...laterRaces, race], access);
 }

@@ -1,4 +1,5 @@
 import { buildRace } from '../../../dev/samples/sampleRecords';
+import { COURSE } from '../course/course';
 import type { Race } from '../schemas/race';
 import { buildSplitRows } from './splitRows';
 
@@ -28,6 +29,14 @@ describe('buildSplitRows', () => {
   it('ends the clock at the finish time', () => {
     const race = buildRace({ totalSec: 5530 });
     expect(buildSplitRows([race], race).at(-1)?.clockSec).toBe(5530);
+  });
+
+  it('keeps the clock running in a race that was logged without transitions', () => {
+    const segmentOverrides = COURSE.map(({ kind }) => ({
+      durationSec: kind === 'transition' ? null : 300,
+    }));
+    const race = buildRace({ segmentOverrides });
+    expect(buildSplitRows([race], race).at(-1)?.clockSec).toBe(4800);
   });
 
   it('has no clock after an untimed segment', () => {

@@ -14,18 +14,24 @@ export interface SplitRow {
   isSegmentBest: boolean;
 }
 
+/** True when a manual race lists runs and stations only. */
+export function hasNoTransitionTimes({ segments }: Pick<Race, 'segments'>): boolean {
+  return segments.every(({ kind, durationSec }) => kind !== 'transition' || durationSec === null);
+}
+
 /** Returns one row per segment of `race`, and none for an "Only total" race. */
 export function buildSplitRows(races: readonly Race[], race: Race): SplitRow[] {
   const bestsSec = getSegmentBests(listEarlierEligibleRaces(races, race), race);
   const durationsSec = getMeasuredDurations(race);
+  const skipsTransitions = hasNoTransitionTimes(race);
   let clockSec: number | null = 0;
 
   return race.segments.map(segment => {
     const durationSec = durationsSec[segment.index] ?? null;
     const bestSec = bestsSec[segment.index] ?? null;
     const bestDeltaSec = durationSec === null || bestSec === null ? null : durationSec - bestSec;
-    clockSec =
-      clockSec === null || segment.durationSec === null ? null : clockSec + segment.durationSec;
+    const elapsedSec = skipsTransitions && segment.kind === 'transition' ? 0 : segment.durationSec;
+    clockSec = clockSec === null || elapsedSec === null ? null : clockSec + elapsedSec;
     return {
       segment,
       clockSec,

@@ -7,7 +7,8 @@ import type { Prediction } from '../schemas/prediction';
 const APP_NAME = 'splitline';
 const EXPORT_FORMAT_VERSION = 1;
 
-export const MAX_EXPORT_BYTES = 20 * 1024 * 1024;
+/** A restore parses the whole file in memory. An export has no limit. */
+export const MAX_RESTORE_BYTES = 20 * 1024 * 1024;
 
 export type ExportedRecords = { [Name in CollectionName]: readonly RecordOf<Name>[] };
 
@@ -32,7 +33,8 @@ export function encodeExportFile({ records, ...content }: ExportContent): string
 export type DecodeFailure = 'notAnExport' | 'damaged' | 'newerVersion';
 type DecodeResult = { ok: true; records: ExportedRecords } | { ok: false; reason: DecodeFailure };
 
-const headerSchema = z.object({ app: z.literal(APP_NAME), formatVersion: z.int().positive() });
+const appSchema = z.object({ app: z.literal(APP_NAME) });
+const versionSchema = z.object({ formatVersion: z.int().positive() });
 const recordsSchema = z.object(mapValues(COLLECTION_SCHEMAS, schema => z.array(schema)));
 
 /** Every export starts with its `app` field, which identifies a file that is cut short. */
@@ -49,9 +51,12 @@ export function decodeExportFile(text: string): DecodeResult {
     return { ok: false, reason: EXPORT_PREFIX.test(jsonText) ? 'damaged' : 'notAnExport' };
   }
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) {
+  if (!appSchema.safeParse(json).success) {
     return { ok: false, reason: 'notAnExport' };
+  }
+  const header = versionSchema.safeParse(json);
+  if (!header.success) {
+    return { ok: false, reason: 'damaged' };
   }
   if (header.data.formatVersion > EXPORT_FORMAT_VERSION) {
     return { ok: false, reason: 'newerVersion' };

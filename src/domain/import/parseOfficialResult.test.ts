@@ -64,6 +64,11 @@ it('refuses two results in one paste', () => {
   expect(parseOfficialResult(text)).toMatchObject({ ok: false, reason: 'severalResults' });
 });
 
+it('refuses a table whose times precede their labels', () => {
+  const text = readFixture('runs_first_older_labels.txt').replace(/^(.*)\t(.*)$/gm, '$2\t$1');
+  expect(parseOfficialResult(text)).toMatchObject({ ok: false, reason: 'timesBeforeLabels' });
+});
+
 it('refuses unrelated text that mentions times', () => {
   const text = 'Tomorrow 10:30: row 4:30, then run 1 5:00. Dinner at 19:00.';
   expect(parseOfficialResult(text)).toMatchObject({ ok: false, reason: 'notAResult' });

@@ -24,7 +24,7 @@ interface Times<Duration> {
 
 /** The times that a paste held; null where a row is absent. */
 export type PastedTimes = Times<number | null>;
-export type PasteFailure = 'tooLarge' | 'notAResult' | 'severalResults';
+export type PasteFailure = 'tooLarge' | 'notAResult' | 'timesBeforeLabels' | 'severalResults';
 type SplitName = RunName | StationCode;
 
 type OfficialResult =
@@ -53,6 +53,15 @@ function readRows(text: string): Map<RowName, Set<number>> {
   return rows;
 }
 
+/** `readRows` would give each label of such a table the time of the next row. */
+function hasTimesBeforeLabels(text: string): boolean {
+  const reversedLines = text.split(/[\r\n]+/).filter(line => {
+    const [, textAfterTime, ...rest] = line.split(TIME_PATTERN);
+    return textAfterTime !== undefined && rest.length === 0 && findRowName(textAfterTime) !== null;
+  });
+  return reversedLines.length >= MIN_SPLIT_COUNT;
+}
+
 function refusePaste(reason: PasteFailure): OfficialResult {
   return { ok: false, reason, missingSegments: SPLIT_NAMES };
 }
@@ -62,7 +71,11 @@ export function parseOfficialResult(text: string): OfficialResult {
   if (new TextEncoder().encode(text.slice(0, MAX_PASTE_BYTES + 1)).length > MAX_PASTE_BYTES) {
     return refusePaste('tooLarge');
   }
-  const rows = readRows(text.normalize('NFKC'));
+  const normalizedText = text.normalize('NFKC');
+  if (hasTimesBeforeLabels(normalizedText)) {
+    return refusePaste('timesBeforeLabels');
+  }
+  const rows = readRows(normalizedText);
   const missingSegments = SPLIT_NAMES.filter(name => !rows.has(name));
   if (SPLIT_NAMES.length - missingSegments.length < MIN_SPLIT_COUNT) {
     return refusePaste('notAResult');

@@ -1,7 +1,10 @@
+import { sum } from 'es-toolkit/math';
+
 import { listSegmentIndexes } from '../course/course';
 import { createSegments, type SegmentMeasurements } from '../course/createSegments';
 import { getCohortSex, resolveTeamType, type Sex } from '../course/division';
 import { getItem } from '../getItem';
+import { roundToTotal } from '../pacing/roundToTotal';
 import { spreadTransitionTotal } from '../population/segmentShares';
 import type { Draft } from '../schemas/common';
 import type { Race } from '../schemas/race';
@@ -15,7 +18,7 @@ import {
   sumParts,
   type RaceFormValues,
 } from './raceFormValues';
-import { hasOwnSplits } from './validateRaceForm';
+import { isCompleteRace } from './validateRaceForm';
 
 /** The race that the form edits, or the identity of a new one. */
 export type RaceBase = Race | Pick<Race, 'id' | 'createdAt'>;
@@ -25,23 +28,37 @@ function getTransitionTotalSec(values: RaceFormValues): number {
   return parseDuration(values.transitionTotalText) ?? Math.max(0, remainderSec);
 }
 
-/** Returns the 8 transitions by round: the combined time spread by population share. */
-function estimateTransitions(values: RaceFormValues, sex: Sex): SegmentMeasurements[] {
+/**
+ * Spreads the combined transition time by population share over the rounds whose run has a time.
+ * The other rounds, such as a relay teammate's, get null.
+ */
+function estimateTransitionDurations(values: RaceFormValues, sex: Sex): (number | null)[] {
   const transitionTotalSec = getTransitionTotalSec(values);
-  const isTimed = transitionTotalSec > 0;
-  const durationsSec = isTimed
-    ? spreadTransitionTotal({
-        division: values.division,
-        sex: getCohortSex({ ...values, sex }),
-        totalSec: getTotalSec(values),
-        transitionTotalSec,
-      })
-    : listSegmentIndexes('transition').map(() => null);
-  return durationsSec.map(durationSec => ({
+  const timedRounds = listSegmentIndexes('run').map(
+    index => getItem(values.splitTexts, index).trim() !== '',
+  );
+  if (transitionTotalSec === 0 || !timedRounds.includes(true)) {
+    return timedRounds.map(() => null);
+  }
+  const shareWeights = spreadTransitionTotal({
+    division: values.division,
+    sex: getCohortSex({ ...values, sex }),
+    totalSec: getTotalSec(values),
+    transitionTotalSec,
+  }).map((durationSec, roundIndex) => (timedRounds[roundIndex] ? durationSec : 0));
+  // Round 8 has no share, and may be the only timed round.
+  const weights = sum(shareWeights) > 0 ? shareWeights : timedRounds.map(Number);
+  return roundToTotal(weights, transitionTotalSec).map((durationSec, roundIndex) =>
+    timedRounds[roundIndex] ? durationSec : null,
+  );
+}
+
+function estimateTransitions(values: RaceFormValues, sex: Sex): SegmentMeasurements[] {
+  return estimateTransitionDurations(values, sex).map(durationSec => ({
     durationSec,
     entrySec: null,
     exitSec: null,
-    isEstimated: isTimed,
+    isEstimated: durationSec !== null,
   }));
 }
 
@@ -84,7 +101,7 @@ export function buildRaceFromForm(values: RaceFormValues, base: RaceBase, sex: S
     ...base,
     ...details,
     totalSec: getTotalSec(values),
-    complete: !values.hasSplits || hasOwnSplits(values),
+    complete: isCompleteRace(values, storedRace),
     segments: values.hasSplits ? buildSegments(values, base.id, storedRace, sex) : [],
   };
 }

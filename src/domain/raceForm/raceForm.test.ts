@@ -8,6 +8,12 @@ import { getNewRaceValues, getPastedValues, getStoredRaceValues } from './raceFo
 import { hasTotalMismatch, listRaceFormIssues } from './validateRaceForm';
 
 const NEW_RACE = { id: 'race-1', createdAt: 1 };
+const PASTED_TIMES = {
+  runDurationsSec: Array(8).fill(300),
+  stationDurationsSec: Array(8).fill(250),
+  transitionTotalSec: 400,
+  totalSec: 4792,
+};
 
 /** 16 splits of 5:00, which sum to 1:20:00. */
 const createValues = (overrides = {}) => ({
@@ -23,12 +29,15 @@ const buildNewRace = values => buildRaceFromForm(values, NEW_RACE, 'male');
 const sumTransitions = race =>
   sumByKind(race.segments.map(segment => segment.durationSec)).transition;
 
-const createRelayValues = (overrides = {}) =>
+const editRace = (race, editValues) =>
+  buildRaceFromForm(editValues(getStoredRaceValues(race)), race, 'male');
+
+const createRelayValues = (overrides = {}, roundIndexes = [0, 1]) =>
   createValues({
     division: 'relay',
-    assignedSegments: COURSE.map(({ roundIndex }) => roundIndex < 2),
+    assignedSegments: COURSE.map(({ roundIndex }) => roundIndexes.includes(roundIndex)),
     splitTexts: COURSE.map(({ kind, roundIndex }) =>
-      kind !== 'transition' && roundIndex < 2 ? '400' : '',
+      kind !== 'transition' && roundIndexes.includes(roundIndex) ? '400' : '',
     ),
     totalText: '1:15',
     ...overrides,
@@ -122,8 +131,7 @@ describe('buildRaceFromForm', () => {
 
   it('changes only the edited segment of a stored race', () => {
     const race = buildRace({ segmentOverrides: { 1: { entrySec: 18, exitSec: 20 } } });
-    const values = withSplit(getStoredRaceValues(race), 2, '450');
-    expect(buildRaceFromForm(values, race, 'male').segments).toEqual(
+    expect(editRace(race, values => withSplit(values, 2, '450')).segments).toEqual(
       race.segments.with(2, { ...race.segments[2], durationSec: 290 }),
     );
   });
@@ -133,17 +141,51 @@ describe('buildRaceFromForm', () => {
       source: 'live',
       segmentOverrides: { 2: { avgHr: 171, isEstimated: true } },
     });
-    const pastedValues = getPastedValues({
-      runDurationsSec: Array(8).fill(300),
-      stationDurationsSec: Array(8).fill(250),
-      transitionTotalSec: 400,
-      totalSec: 4792,
-    });
-    const { segments } = buildRaceFromForm(
-      { ...getStoredRaceValues(race), ...pastedValues },
-      race,
-      'male',
-    );
+    const { segments } = editRace(race, values => ({
+      ...values,
+      ...getPastedValues(PASTED_TIMES, race),
+    }));
     expect(segments[2]).toMatchObject({ durationSec: 250, avgHr: 171, isEstimated: false });
+  });
+
+  it('keeps a stored split that the paste lacks', () => {
+    const race = buildRace({ source: 'live' });
+    const times = { ...PASTED_TIMES, stationDurationsSec: [null, ...Array(7).fill(250)] };
+    const { segments } = editRace(race, values => ({ ...values, ...getPastedValues(times, race) }));
+    expect(segments[2].durationSec).toBe(race.segments[2].durationSec);
+  });
+
+  it('keeps the total of a live race when a split is edited', () => {
+    const race = buildRace({ source: 'live' });
+    expect(editRace(race, values => withSplit(values, 2, '450')).totalSec).toBe(race.totalSec);
+  });
+
+  it('keeps the times of an "Only total" race that is renamed', () => {
+    const race = buildRace({ segments: [] });
+    expect(editRace(race, values => ({ ...values, name: 'Oslo' }))).toEqual({
+      ...race,
+      name: 'Oslo',
+    });
+  });
+
+  it.each([[[0, 1]], [[7]]])('gives a relay’s transition time to the timed rounds %p', rounds => {
+    const { segments } = buildNewRace(createRelayValues({ transitionTotalText: '200' }, rounds));
+    const ownDurationsSec = segments.map(segment => (segment.assigned ? segment.durationSec : 0));
+    expect(sumByKind(ownDurationsSec).transition).toBe(120);
+  });
+
+  it('keeps a race that ended during wall balls incomplete when an earlier split is edited', () => {
+    const race = buildRace({ source: 'live', complete: false });
+    expect(editRace(race, values => withSplit(values, 2, '450')).complete).toBe(false);
+  });
+
+  it('completes a race that ended during wall balls when their time is typed', () => {
+    const race = buildRace({ source: 'live', complete: false });
+    expect(editRace(race, values => withSplit(values, 23, '900')).complete).toBe(true);
+  });
+
+  it('completes a race whose only invalid split is corrected', () => {
+    const race = buildRace({ complete: false, segmentOverrides: { 2: { durationSec: 3 } } });
+    expect(editRace(race, values => withSplit(values, 2, '440')).complete).toBe(true);
   });
 });

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { COURSE, sumByKind } from '../course/course';
+import { COURSE, sumByKind, type CourseSegment } from '../course/course';
 import type { Division, TeamType } from '../course/division';
 import type { PastedTimes } from '../import/parseOfficialResult';
 import type { Profile } from '../schemas/profile';
@@ -63,6 +63,9 @@ export function getStoredRaceValues(race: Race): RaceFormValues {
     ),
     transitionTotalText: toText(sumByKind(durationsSec).transition),
   };
+  // The clock measured the total of a finished live race, so an edited split must not move it.
+  const isTotalMeasured = race.source === 'live' && race.complete;
+  const isTotalDerived = !isTotalMeasured && sumParts(times) === race.totalSec;
   return {
     name: race.name,
     date: race.date,
@@ -75,23 +78,39 @@ export function getStoredRaceValues(race: Race): RaceFormValues {
     ),
     isPasted: false,
     ...times,
-    totalText: sumParts(times) === race.totalSec ? '' : toText(race.totalSec),
+    totalText: isTotalDerived ? '' : toText(race.totalSec),
   };
 }
 
-export function getPastedValues(times: PastedTimes): Partial<RaceFormValues> {
+function getPastedSplitSec(times: PastedTimes, { kind, roundIndex }: CourseSegment) {
   const durationsByKind = {
     run: times.runDurationsSec,
     station: times.stationDurationsSec,
     transition: [],
   };
+  return durationsByKind[kind][roundIndex] ?? null;
+}
+
+/** Returns the segment indexes of the runs and stations that `times` lacks. */
+export function listAbsentIndexes(times: PastedTimes): number[] {
+  return SPLIT_SEGMENTS.filter(segment => getPastedSplitSec(times, segment) === null).map(
+    segment => segment.index,
+  );
+}
+
+/** Where `times` has none, the time of `storedRace` stays. */
+export function getPastedValues(times: PastedTimes, storedRace: Race | null) {
+  const stored = storedRace && getStoredRaceValues(storedRace);
   return {
     hasSplits: true,
     isPasted: true,
-    splitTexts: COURSE.map(({ kind, roundIndex }) => toText(durationsByKind[kind][roundIndex])),
-    transitionTotalText: toText(times.transitionTotalSec),
-    totalText: toText(times.totalSec),
-  };
+    splitTexts: COURSE.map(
+      segment =>
+        toText(getPastedSplitSec(times, segment)) || (stored?.splitTexts[segment.index] ?? ''),
+    ),
+    transitionTotalText: toText(times.transitionTotalSec) || (stored?.transitionTotalText ?? ''),
+    totalText: toText(times.totalSec) || (stored?.totalText ?? ''),
+  } satisfies Partial<RaceFormValues>;
 }
 
 /** Sums the splits and the combined transitions. A field that does not parse counts as 0. */

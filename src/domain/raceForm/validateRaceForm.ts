@@ -1,7 +1,9 @@
 import { isValidFinishTime, isValidSegmentDuration } from '../course/limits';
+import { findSegmentProblem } from '../liveRace/raceProblem';
 import type { Race } from '../schemas/race';
 import { parseDuration, parseFinishTime, parseValidFinishTime } from '../time/parseDuration';
 import {
+  getStoredRaceValues,
   getTotalSec,
   hasEverySplit,
   hasStoredTimes,
@@ -40,19 +42,43 @@ function listSplitIssues(values: RaceFormValues, mayHaveGaps: boolean): RaceForm
   }).map(({ index }) => ({ path: ['splitTexts', index], message: 'segmentTime' }));
 }
 
-export function hasOwnSplits(values: RaceFormValues): boolean {
+function hasOwnSplits(values: RaceFormValues): boolean {
   return SPLIT_SEGMENTS.every(
     ({ index }) => !isAssigned(values, index) || values.splitTexts[index]?.trim(),
   );
 }
 
-function findTotalError(values: RaceFormValues): RaceFormError | null {
+/**
+ * A race that ended during wall balls, or during a relay teammate's round, has all of the athlete's
+ * splits and no finish. True while `values` leave the last split and the total of such a race alone.
+ */
+function keepsEarlyEnd(values: RaceFormValues, race: Race): boolean {
+  const stored = getStoredRaceValues(race);
+  const hasEndedEarly =
+    !race.complete && hasOwnSplits(stored) && findSegmentProblem(race.segments) === null;
+  return (
+    hasEndedEarly &&
+    !values.isPasted &&
+    values.totalText === stored.totalText &&
+    values.splitTexts.at(-1) === stored.splitTexts.at(-1)
+  );
+}
+
+/** `storedRace` is the race being edited, or null. */
+export function isCompleteRace(values: RaceFormValues, storedRace: Race | null): boolean {
+  if (storedRace !== null && keepsEarlyEnd(values, storedRace)) {
+    return false;
+  }
+  return !values.hasSplits || hasOwnSplits(values);
+}
+
+function findTotalError(values: RaceFormValues, storedRace: Race | null): RaceFormError | null {
   const hasTypedTotal = values.totalText.trim() !== '';
   const isTypedTotalValid = parseValidFinishTime(values.totalText) !== null;
   if (!values.hasSplits) {
     return isTypedTotalValid ? null : 'finishTime';
   }
-  if (!hasOwnSplits(values)) {
+  if (!isCompleteRace(values, storedRace)) {
     return hasTypedTotal && parseFinishTime(values.totalText) === null ? 'finishTime' : null;
   }
   if (hasEverySplit(values) && !hasTypedTotal) {
@@ -84,7 +110,7 @@ export function listRaceFormIssues(
       issues.push({ path: ['transitionTotalText'], message: 'transitionTime' });
     }
   }
-  const totalError = findTotalError(values);
+  const totalError = findTotalError(values, storedRace);
   return totalError === null ? issues : [...issues, { path: ['totalText'], message: totalError }];
 }
 

@@ -13,7 +13,7 @@ export const history = {
   },
   emptyDivision: {
     title: 'No {{division}} races',
-    message: 'Races in this division will show up here.',
+    message: 'Log one and it will show up here.',
   },
 
   locked: {

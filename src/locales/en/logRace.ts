@@ -22,6 +22,8 @@ export const logRace = {
   save: 'Save race',
   blocked: 'Check the fields marked in red.',
   dropsSplits: 'Saving only the total removes this race’s splits and heart rate.',
+  willBeLocked:
+    'This is older than your {{count}} latest races, so you’ll need Plus to open it. Locked races still set personal\u00a0bests.',
   errors: {
     ...common.errors,
     noRounds: common.relay.noRounds,
@@ -39,12 +41,15 @@ export const logRace = {
     fill: 'Fill in my splits',
     pasted: 'Splits filled in',
     pastedHint: 'Check the date and division, then save',
-    missing_one: 'That result has no time for {{splits}}. Type it in below.',
-    missing_other: 'That result has no times for {{splits}}. Type them in below.',
+    missing_one: 'That result has no time for {{splits}}. Add\u00a0it\u00a0below.',
+    missing_other: 'That result has no times for {{splits}}. Add\u00a0them\u00a0below.',
+    kept_one: 'That result has no time for {{splits}}, so yours stays.',
+    kept_other: 'That result has no times for {{splits}}, so yours stay.',
     failures: {
       empty: 'There’s nothing to read yet. Copy the page, then paste it in the box.',
       notAResult:
         'That doesn’t look like a race result. Copy the table with your run and station times.',
+      timesBeforeLabels: 'Put each name before its time, like “Run 1 4:30”, then paste again.',
       severalResults: 'That has two different times for one split. Paste one result at a time.',
       tooLarge: 'That’s over 100 KB of text. Copy just your result page.',
     },

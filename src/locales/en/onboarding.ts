@@ -9,12 +9,12 @@ export const onboarding = {
   },
   division: {
     title: 'How do you race?',
-    subtitle: 'Your splits come from real results in this division.',
+    subtitle: 'Splits come from your division’s results.',
     descriptions: {
       open: 'Solo, standard weights',
       pro: 'Solo, heavier weights',
-      doubles: 'Run together, share stations',
-      relay: 'Four athletes, two rounds each',
+      doubles: 'Two share the work',
+      relay: 'Four take turns',
     },
   },
   goal: {

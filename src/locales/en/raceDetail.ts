@@ -13,7 +13,7 @@ export const raceDetail = {
 
   lastRace: {
     title: 'Last race',
-    newPersonalBest: '{{delta}} · New PB',
+    newPersonalBest: '{{delta}} · PB',
     delta: '{{delta}} vs PB',
     emptyMessage: 'Log one to see where the time goes.',
     emptyValue: 'None yet',
@@ -65,7 +65,7 @@ export const raceDetail = {
     },
     finishTimeSource: 'Compared with athletes in your division who finish in about {{time}}.',
     nothingToCompare: 'This race has no timed run or station to compare.',
-    venueNote: 'This run’s length varies by venue.',
+    venueNote: 'Its length varies by venue.',
   },
 
   benchmarks: {
@@ -105,7 +105,11 @@ export const raceDetail = {
     done: 'Race deleted',
   },
 
-  locked: { title: 'Older race', subtitle: 'Stored safely' },
+  locked: {
+    title: 'Saved, but locked',
+    message:
+      'Without Plus you can open your {{count}} latest races. Older ones stay in your personal bests and your\u00a0export.',
+  },
   missing: {
     title: 'This race is gone',
     message: 'It was deleted here or on another device.',

@@ -41,6 +41,8 @@ export const settings = {
     exportCsv: 'Export races',
     exportCsvHint: 'A CSV file for spreadsheets',
     exportFailed: 'The export didn’t finish. Check that your phone has free space, then try again.',
+    exportTooLarge:
+      'The file has everything, but it’s over the 20 MB that Splitline can restore. Sign in to keep a backup.',
     restore: 'Restore from an export',
     restoreHint: 'Adds whatever is missing here',
     restored_zero: 'Restored from your export.',
@@ -48,7 +50,7 @@ export const settings = {
     restored_other: 'Restored, with {{count}} races.',
     alreadyRestored: 'Everything in that file is already here.',
     restoreFailures: {
-      tooLarge: 'That file is over 20 MB, too large to be an export. Nothing was changed.',
+      tooLarge: 'That file is over 20 MB, too large to restore. Nothing was changed.',
       notAnExport: 'That isn’t a Splitline export. Pick the JSON file. Nothing was changed.',
       damaged: 'That file is damaged or cut short. Nothing was changed.',
       newerVersion: 'That export is from a newer Splitline. Update the app, then try again.',

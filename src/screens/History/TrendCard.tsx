@@ -81,7 +81,7 @@ export function TrendCard({ races, history }: TrendCardProps) {
         <Row style={styles.change}>
           <ChangeBadge points={trend.points} />
           {trend.points.length === 1 && (
-            <Text variant="caption" color="secondaryText">
+            <Text variant="caption" color="secondaryText" fill>
               {t(history.lockedCount > 0 ? 'history.trend.lockedPoints' : 'history.trend.onePoint')}
             </Text>
           )}

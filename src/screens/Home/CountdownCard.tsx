@@ -52,6 +52,7 @@ export function CountdownCard() {
   const today = useToday();
   const raceDate = profile.raceDate !== null && profile.raceDate >= today ? profile.raceDate : null;
   const daysLeft = raceDate === null ? null : countDaysBetween(today, raceDate);
+  const dateStyle = useIsCompact() ? 'dayAndMonth' : 'shortWeekdayAndDate';
   const upcomingTitle = t(daysLeft === 0 ? 'home.countdown.today' : 'home.countdown.upcoming');
 
   return (
@@ -63,10 +64,7 @@ export function CountdownCard() {
             <Text variant="headline">{raceDate ? upcomingTitle : t('home.countdown.noRace')}</Text>
             <Text variant="secondary" color="secondaryText">
               {raceDate
-                ? joinDetails(
-                    formatDate(raceDate, 'shortWeekdayAndDate'),
-                    getCategoryLabel(profile),
-                  )
+                ? joinDetails(formatDate(raceDate, dateStyle), getCategoryLabel(profile))
                 : t('home.countdown.noRaceHint')}
             </Text>
           </Column>

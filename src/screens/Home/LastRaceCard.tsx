@@ -12,7 +12,6 @@ import { isEligibleRace } from '../../domain/analysis/eligibleRaces';
 import { compareWithPersonalBest } from '../../domain/analysis/personalBests';
 import type { Race } from '../../domain/schemas/race';
 import { formatDuration, formatSignedDuration } from '../../domain/time/formatDuration';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecords } from '../../hooks/useRecords';
 import { formatDate } from '../../locales/format';
 import { getDeltaColor } from '../../theme';
@@ -20,7 +19,6 @@ import { SummaryCard } from './SummaryCard';
 
 function ResultBadge({ race, races }: { race: Race; races: readonly Race[] }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const { deltaSec, isNewPersonalBest } = useMemo(
     () => compareWithPersonalBest(races, race),
     [races, race],
@@ -31,7 +29,7 @@ function ResultBadge({ race, races }: { race: Race; races: readonly Race[] }) {
   if (deltaSec === null) {
     return <Badge label={t('raceDetail.firstResult')} />;
   }
-  const labelKey = isNewPersonalBest && !isCompact ? 'newPersonalBest' : 'delta';
+  const labelKey = isNewPersonalBest ? 'newPersonalBest' : 'delta';
   return (
     <Badge
       label={t(`raceDetail.lastRace.${labelKey}`, { delta: formatSignedDuration(deltaSec) })}
@@ -52,7 +50,7 @@ export function LastRaceCard() {
         title={t('raceDetail.lastRace.title')}
         onPress={() => navigation.navigate('LogRace')}
       >
-        <Text variant="metric" color="secondaryText">
+        <Text variant="figure" color="secondaryText">
           {t('raceDetail.lastRace.emptyValue')}
         </Text>
         <Text variant="caption" color="secondaryText">

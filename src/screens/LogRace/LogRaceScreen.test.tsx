@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 
-import { buildRace } from '../../../dev/samples/sampleRecords';
+import { buildRace, buildRaces } from '../../../dev/samples/sampleRecords';
 import { pressControl, readStoredRecords, renderApp, typeText } from '../../../test/renderApp';
 import { SPLIT_SEGMENTS } from '../../domain/raceForm/raceFormValues';
 import { getSegmentLabel } from '../../locales/labels';
@@ -114,4 +114,26 @@ it('saves one race on a retry after a failed write', async () => {
   services.keyValueStore.setFailure('none');
   await pressControl('Save race');
   expect((await readStoredRecords(services)).races).toHaveLength(1);
+});
+
+describe('a free athlete’s race that is older than their 3 latest', () => {
+  async function pickOldDate() {
+    await openLogRace({ races: buildRaces(3) });
+    await pressControl(/^Date/);
+    await pressControl('Previous year');
+    await pressControl('Saturday, 10 January 2026');
+  }
+
+  it('gets a warning in the form', async () => {
+    await pickOldDate();
+    expect(screen.getByRole('alert')).toHaveTextContent(/you’ll need Plus to open it/);
+  });
+
+  it('is confirmed as saved', async () => {
+    await pickOldDate();
+    await pressControl('Only total', 'radio');
+    await typeText('Finish time', '13210');
+    await pressControl('Save race');
+    expect(screen.getByRole('heading', { name: 'Saved, but locked' })).toBeOnTheScreen();
+  });
 });

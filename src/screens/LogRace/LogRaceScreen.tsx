@@ -10,6 +10,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { DetailFields } from './DetailFields';
+import { LockNotice } from './LockNotice';
 import { PasteCard } from './PasteCard';
 import { SaveBar } from './SaveBar';
 import { SaveQuestionSheet } from './SaveQuestionSheet';
@@ -50,8 +51,13 @@ export function LogRaceScreen({ navigation, route: { params } }: ScreenProps<'Lo
         />
       }
     >
-      <PasteCard form={form} isInitiallyOpen={params?.shouldPaste === true} />
+      <PasteCard
+        form={form}
+        storedRace={storedRace}
+        isInitiallyOpen={params?.shouldPaste === true}
+      />
       <DetailFields control={form.control} />
+      <LockNotice control={form.control} race={save.baseRace} />
       <SegmentedControl
         label={t('logRace.entryMode')}
         options={ENTRY_MODES.map(value => ({ value, label: t(`logRace.entryModes.${value}`) }))}

@@ -57,7 +57,7 @@ function PasteForm({ onPaste }: Pick<PasteSheetProps, 'onPaste'>) {
         style={styles.input}
       />
       {shownFailure && <FieldError message={t(`logRace.paste.failures.${shownFailure}`)} />}
-      {text === '' ? (
+      {text === '' || failure !== null ? (
         <Button
           icon={ClipboardPaste}
           label={t('logRace.paste.fromClipboard')}

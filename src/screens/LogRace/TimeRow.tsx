@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,6 +32,7 @@ export function TimeRow({ control, name, icon, label, hint, isMuted, onNext }: T
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const [isEditing, setIsEditing] = useState(false);
   const isTotal = name === 'totalText';
 
   // The text is reformatted on blur only, so it never changes under the cursor.
@@ -40,6 +41,7 @@ export function TimeRow({ control, name, icon, label, hint, isMuted, onNext }: T
     if (durationSec !== null) {
       onChange(formatDuration(durationSec));
     }
+    setIsEditing(false);
     onBlur();
   }
 
@@ -67,7 +69,9 @@ export function TimeRow({ control, name, icon, label, hint, isMuted, onNext }: T
           value={value}
           onChangeText={onChange}
           onBlur={finishEditing}
-          selectTextOnFocus
+          onFocus={() => setIsEditing(true)}
+          // The selection can come after the focus, and would then replace the first typed digit.
+          selectTextOnFocus={!isEditing && value !== ''}
           maxFontSizeMultiplier={1.2}
           returnKeyType={onNext ? 'next' : 'done'}
           submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}

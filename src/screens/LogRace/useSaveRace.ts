@@ -21,6 +21,7 @@ export function useSaveRace(storedRace: Race | null, onSaved: (raceId: string) =
   const races = useRecords(state => state.races);
   // One id for every attempt, so that a retry cannot add a second race.
   const [newRace] = useState(() => ({ id: createId(), createdAt: clock.now() }));
+  const baseRace = storedRace ?? newRace;
   const [question, setQuestion] = useState<Question | null>(null);
 
   const write = useAsyncAction(async (values: RaceFormValues, base: RaceBase) => {
@@ -36,11 +37,12 @@ export function useSaveRace(storedRace: Race | null, onSaved: (raceId: string) =
     if (storedRace === null && race !== undefined && values.hasSplits) {
       setQuestion({ type: 'sameDayRace', values, race });
     } else {
-      write.run(values, storedRace ?? newRace);
+      write.run(values, baseRace);
     }
   }
 
   return {
+    baseRace,
     question,
     hasFailed: write.hasFailed,
     submit(values: RaceFormValues) {

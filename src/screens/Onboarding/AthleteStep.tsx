@@ -7,6 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { AthleteFields } from '../../components/profile/AthleteFields';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { ProfileFieldProps } from '../../hooks/useProfileForm';
 import { useRestore } from '../../hooks/useRestore';
 import { spacing } from '../../theme';
@@ -15,9 +16,11 @@ import { CourseCard } from './CourseCard';
 export function AthleteStep({ control }: ProfileFieldProps) {
   const { t } = useTranslation();
   const restore = useRestore();
+  // On a small phone, the picture would push the fields' errors under the footer.
+  const isCompact = useIsCompact();
   return (
     <Column gap="margin" style={styles.step}>
-      <CourseCard />
+      {!isCompact && <CourseCard />}
       <AthleteFields control={control} />
       <Column gap="xs" style={styles.returning}>
         <Text variant="secondary" color="secondaryText" align="center" style={styles.question}>

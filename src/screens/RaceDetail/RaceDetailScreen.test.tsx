@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_CAPTURE_URI } from '../../../dev/fakes/fakeImageCapture';
 import { buildRace, buildRaces } from '../../../dev/samples/sampleRecords';
 import type { Athlete } from '../../../dev/samples/seedAthlete';
+import { openFinishSummary } from '../../../test/liveRaceSteps';
 import { pressControl, readStoredRecords, renderApp, settleApp } from '../../../test/renderApp';
+import { ON_TARGET_STEPS_SEC } from '../../../test/timerFixtures';
 
 const SKI_ERG_INDEX = 2;
 const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000;
@@ -90,7 +92,7 @@ describe('Race Detail', () => {
     act(() => appLifecycle.enterForeground());
     await settleApp();
 
-    expect(screen.getByText('Open every race')).toBeOnTheScreen();
+    expect(screen.getByText('Saved, but locked')).toBeOnTheScreen();
     expect(screen.queryByText('1:35:00')).toBeNull();
   });
 
@@ -119,6 +121,15 @@ describe('Share card', () => {
     const services = await openLatestRace();
 
     await chooseMenuItem('Share');
+    await pressControl('Share image');
+
+    expect(services.files.sharedUris).toEqual([FAKE_CAPTURE_URI]);
+  });
+
+  it('shares a race that is not saved yet', async () => {
+    const services = await openFinishSummary(ON_TARGET_STEPS_SEC);
+
+    await pressControl('Share');
     await pressControl('Share image');
 
     expect(services.files.sharedUris).toEqual([FAKE_CAPTURE_URI]);

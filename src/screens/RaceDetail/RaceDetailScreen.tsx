@@ -1,22 +1,19 @@
-import { useTranslation } from 'react-i18next';
-
 import { LargeTitle } from '../../components/LargeTitle';
 import { MissingRace } from '../../components/MissingRace';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
-import { UpgradeCard } from '../../components/UpgradeCard';
 import { isRaceLocked } from '../../domain/tiers/access';
 import { useAccess } from '../../hooks/useAccess';
 import { useRecords } from '../../hooks/useRecords';
 import { formatDate, joinDetails } from '../../locales/format';
 import { getCategoryLabel, getRaceName } from '../../locales/labels';
 import type { ScreenProps } from '../../navigation/routes';
+import { LockedRace } from './LockedRace';
 import { RaceAnalysis } from './RaceAnalysis';
 import { RaceMenu } from './RaceMenu';
 import { useDeleteRace } from './useDeleteRace';
 
 export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>) {
-  const { t } = useTranslation();
   const { raceId } = route.params;
   const storedRaces = useRecords(state => state.races);
   const access = useAccess();
@@ -32,23 +29,11 @@ export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>) {
   const menu = <RaceMenu race={race} isLocked={isLocked} deletion={deletion} />;
   return (
     <Screen header={<NavigationBar action={menu} />}>
-      {isLocked ? (
-        <>
-          <LargeTitle
-            title={t('raceDetail.locked.title')}
-            subtitle={t('raceDetail.locked.subtitle')}
-          />
-          <UpgradeCard feature="fullHistory" />
-        </>
-      ) : (
-        <>
-          <LargeTitle
-            title={getRaceName(race)}
-            subtitle={joinDetails(formatDate(race.date, 'date'), getCategoryLabel(race))}
-          />
-          <RaceAnalysis race={race} races={races} />
-        </>
-      )}
+      <LargeTitle
+        title={getRaceName(race)}
+        subtitle={joinDetails(formatDate(race.date, 'date'), getCategoryLabel(race))}
+      />
+      {isLocked ? <LockedRace /> : <RaceAnalysis race={race} races={races} />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function RaceMenu({ race, isLocked, deletion }: RaceMenuProps) {
   const navigation = useNavigation();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const raceId = race.id;
-  const name = isLocked ? t('raceDetail.locked.title') : getRaceName(race);
+  const name = getRaceName(race);
 
   const unlockedItems: MenuItem[] = compact([
     {

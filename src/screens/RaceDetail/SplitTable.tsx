@@ -6,7 +6,7 @@ import { SegmentIcon } from '../../components/SegmentIcon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { LAST_TRANSITION_INDEX } from '../../domain/analysis/comparableDurations';
-import type { SplitRow } from '../../domain/analysis/splitRows';
+import { hasNoTransitionTimes, type SplitRow } from '../../domain/analysis/splitRows';
 import { getItem } from '../../domain/getItem';
 import { formatDuration, formatSignedDuration } from '../../domain/time/formatDuration';
 import { useProfile } from '../../hooks/useRecords';
@@ -86,15 +86,22 @@ function SplitTableRow({ row, hasBests }: { row: SplitRow; hasBests: boolean }) 
   );
 }
 
+function listVisibleRows(rows: readonly SplitRow[]): SplitRow[] {
+  if (hasNoTransitionTimes({ segments: rows.map(row => row.segment) })) {
+    return rows.filter(({ segment }) => segment.kind !== 'transition');
+  }
+  // An official result stores 0 for transition 8.
+  return rows.filter(
+    ({ segment }) => segment.index !== LAST_TRANSITION_INDEX || segment.durationSec !== 0,
+  );
+}
+
 /** The last column holds the differences to earlier bests, or the race clock when there are none. */
 export function SplitTable({ rows }: { rows: readonly SplitRow[] }) {
   const { t } = useTranslation();
   const hasBests = rows.some(row => row.bestDeltaSec !== null);
   const lastTransitionSec = getItem(rows, LAST_TRANSITION_INDEX).segment.durationSec;
-  // An official result stores 0 for transition 8.
-  const visibleRows = rows.filter(
-    row => row.segment.index !== LAST_TRANSITION_INDEX || lastTransitionSec !== 0,
-  );
+  const visibleRows = listVisibleRows(rows);
 
   return (
     <>

@@ -18,6 +18,8 @@ export function DataSection() {
   const exportJson = useAsyncAction(dataExport.exportJson);
   const exportCsv = useAsyncAction(dataExport.exportCsv);
   const restore = useRestore();
+  const isExportTooLarge = useStore(dataExport.state, state => state.isExportTooLarge);
+  const exportSizeWarning = isExportTooLarge ? t('settings.data.exportTooLarge') : undefined;
 
   return (
     <ListGroup
@@ -28,7 +30,7 @@ export function DataSection() {
         icon={FileBraces}
         title={t('settings.data.exportJson')}
         subtitle={t('settings.data.exportJsonHint')}
-        error={exportJson.hasFailed ? t('settings.data.exportFailed') : undefined}
+        error={exportJson.hasFailed ? t('settings.data.exportFailed') : exportSizeWarning}
         disabled={exportJson.isRunning}
         onPress={() => exportJson.run()}
       />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { BrandMark } from '../../components/BrandMark';
 import { KindTotals } from '../../components/KindTotals';
 import { RaceStatusBadges } from '../../components/RaceStatusBadges';
 import { RaceTimeline } from '../../components/RaceTimeline';
@@ -33,7 +34,7 @@ function StationTime({ segment }: { segment: Segment }) {
       style={styles.station}
     >
       <SegmentIcon segmentIndex={segment.index} size={28} isMuted={durationSec === null} />
-      <Text variant="secondary" weight="semibold" isNumeric>
+      <Text variant="secondary" weight="semibold">
         {time}
       </Text>
     </Column>
@@ -81,7 +82,7 @@ export function RaceCard({ ref, race, races }: RaceCardProps) {
           </Text>
         </Column>
         <Column gap="xs">
-          <Text variant="hero" color="time" isNumeric>
+          <Text variant="hero" color="time">
             {formatDuration(race.totalSec)}
           </Text>
           <Row wrap gap="sm">
@@ -95,9 +96,10 @@ export function RaceCard({ ref, race, races }: RaceCardProps) {
           </Row>
         </Column>
         {race.segments.length > 0 && <SplitSummary segments={race.segments} />}
-        <Text variant="label" color="action" align="center">
-          {t('share.brand')}
-        </Text>
+        <Row gap="sm" justify="center">
+          <BrandMark size={20} />
+          <Text variant="headline">{t('share.brand')}</Text>
+        </Row>
       </LinearGradient>
     </View>
   );
