@@ -1,6 +1,7 @@
 import { getAdminFirestore } from '../../test/adminFirestore';
 import { createAccountName } from '../../test/emulatorBackend';
 import { createEmulatorDevice } from '../../test/emulatorDevice';
+import formatOneExport from '../../test/fixtures/export-format-1.json';
 import { createSampleRace } from '../../test/remoteFixtures';
 import { getItem } from '../domain/getItem';
 import { i18n } from '../locales/i18n';
@@ -84,6 +85,35 @@ describe('signing in', () => {
     await phone.stores.account.confirmMerge();
 
     expect(await listRemoteRaceIds(await phone.signIn())).toEqual(['berlin', 'paris']);
+  });
+});
+
+describe('a restored export', () => {
+  function restoreExport({ services, stores }: Device, text: string) {
+    services.files.setPickedFile(text);
+    return stores.dataExport.restoreFromFile();
+  }
+
+  it('reaches a second device with the records of every collection', async () => {
+    const { phone, tablet } = await createSyncedDevices();
+
+    await restoreExport(phone, JSON.stringify(formatOneExport));
+    await syncInOrder(phone, phone, tablet);
+
+    expect(getRecords(phone).races).toHaveLength(RACES.length + formatOneExport.races.length);
+    expect(getRecords(tablet)).toEqual(getRecords(phone));
+  });
+
+  it('brings back a race on the device that deleted it', async () => {
+    const { phone, tablet } = await createSyncedDevices();
+    await phone.stores.dataExport.exportJson();
+    await tablet.stores.races.deleteRace('paris');
+    await syncInOrder(tablet, phone);
+
+    await restoreExport(phone, getItem(phone.services.files.sharedTexts, 0).text);
+    await syncInOrder(phone, tablet);
+
+    expect(listRaceIds(tablet)).toEqual(['berlin', 'paris']);
   });
 });
 

@@ -5,7 +5,9 @@ import {
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
+import { has } from 'es-toolkit/compat';
 import { serverTimestamp, setLogLevel, Timestamp } from 'firebase/firestore';
+import { z } from 'zod';
 
 import { EMULATOR_PROJECT_ID, getEmulatorPorts } from '../../dev/emulators/emulatorAddress';
 import { getAdminFirestore } from '../../test/adminFirestore';
@@ -56,14 +58,26 @@ function markAccountDeleted() {
   return getAdminFirestore().doc(`deletedAccounts/${uid}`).set({});
 }
 
+/** Returns the fields that the rules name: each top-level one, and the keys of a top-level map. */
+function listFieldPaths(shape: z.ZodRawShape): string[] {
+  return Object.entries(shape).flatMap(([field, schema]) => {
+    const isWrapped = schema instanceof z.ZodOptional || schema instanceof z.ZodNullable;
+    const valueSchema = isWrapped ? schema.unwrap() : schema;
+    return valueSchema instanceof z.ZodObject
+      ? Object.keys(valueSchema.shape).map(key => `${field}.${key}`)
+      : field;
+  });
+}
+
 describe.each(COLLECTION_NAMES)('%s', collection => {
   const record = FORMAT_ONE_DOCUMENTS[collection];
   const { id, updatedAt } = record;
   const tombstone = { id, updatedAt, deletedAt: updatedAt };
-  const schemaFields = Object.keys(COLLECTION_SCHEMAS[collection].shape);
+  const { shape } = COLLECTION_SCHEMAS[collection];
+  const schemaFields = Object.keys(shape);
 
   it('is tested with a sample that has every field of the schema', () => {
-    expect(Object.keys(record).sort()).toEqual([...schemaFields].sort());
+    expect(listFieldPaths(shape).filter(path => !has(record, path))).toEqual([]);
   });
 
   it('lets the owner write', () => assertSucceeds(write(owner, collection, record)));
