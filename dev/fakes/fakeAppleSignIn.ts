@@ -3,7 +3,7 @@ import type { AppleCredential, AppleSignIn } from '../../src/services/AppleSignI
 export const TEST_ACCOUNTS = ['alex', 'sam'] as const;
 
 export const APPLE_OUTCOMES = ['approved', 'cancelled', 'refused'] as const;
-export type AppleOutcome = (typeof APPLE_OUTCOMES)[number];
+type AppleOutcome = (typeof APPLE_OUTCOMES)[number];
 
 export interface FakeAppleSignIn extends AppleSignIn {
   /** Any name is an account: the Auth emulator creates it at the first sign-in. */

@@ -2,7 +2,7 @@ import type { Account } from '../domain/schemas/account';
 import type { CollectionName, RecordOrTombstone } from '../domain/schemas/collections';
 import type { AppleCredential } from './AppleSignIn';
 
-export interface BackendAuth {
+interface BackendAuth {
   signIn(credential: AppleCredential): Promise<Account>;
   signOut(): Promise<void>;
   /** Returns the uid of the stored session. Null after sign-out, or once the server has ended it. */

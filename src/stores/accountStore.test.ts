@@ -70,6 +70,15 @@ describe('signIn', () => {
     expect(requestCredential).toHaveBeenCalledTimes(1);
   });
 
+  it('leaves no server session when the sign-in cannot be stored', async () => {
+    const { services, stores } = await startGuestDevice();
+    jest.spyOn(services.keyValueStore, 'write').mockRejectedValue(new Error('The disk is full'));
+
+    await stores.account.signIn();
+
+    expect(await services.backend.auth.getSessionUid()).toBeNull();
+  });
+
   describe.each([
     {
       cause: 'a refused token',

@@ -64,6 +64,16 @@ export function createAccountStore(
     return saveLink({ ownerUid: account.uid, session: { ...account, status: 'signedIn' } });
   }
 
+  async function saveSession(account: Account) {
+    const isOtherAccount = link.ownerUid !== null && link.ownerUid !== account.uid;
+    if (isOtherAccount && listAllEntries(context.repository).length > 0) {
+      await saveLink({ ...link, session: { ...account, status: 'awaitingMerge' } });
+    } else {
+      await linkAccount(account);
+      toast.show(i18n.t('account.toasts.signedIn'));
+    }
+  }
+
   async function authenticate(availableBackend: Backend) {
     if (!network.isOnline()) {
       throw new BackendError('unavailable', 'The device is offline');
@@ -73,12 +83,12 @@ export function createAccountStore(
       return;
     }
     const account = await availableBackend.auth.signIn(credential);
-    const isOtherAccount = link.ownerUid !== null && link.ownerUid !== account.uid;
-    if (isOtherAccount && listAllEntries(context.repository).length > 0) {
-      await saveLink({ ...link, session: { ...account, status: 'awaitingMerge' } });
-    } else {
-      await linkAccount(account);
-      toast.show(i18n.t('account.toasts.signedIn'));
+    try {
+      await saveSession(account);
+    } catch (error) {
+      // A guest's paid calls must carry no token, or the account would claim the subscription.
+      await availableBackend.auth.signOut();
+      throw error;
     }
   }
 

@@ -11,8 +11,8 @@ import { DEFAULT_TIMEOUT_MS, runRequest } from './runRequest';
 /** `createClients` runs at the first request, so a guest never initializes the SDK. */
 export function createFirebaseBackend(createClients: () => FirebaseClients): Backend {
   const getClients = once(() => {
-    // At its default level Firestore logs each failed request, with the athlete's records in it.
-    setLogLevel('error');
+    // Firestore logs each failed request, with the athlete's records in it, before it rejects.
+    setLogLevel('silent');
     return createClients();
   });
 
