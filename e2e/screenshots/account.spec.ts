@@ -82,9 +82,9 @@ test('deleting an account while offline', async ({ page }) => {
   await clickControl(page, 'Settings');
   await signIn(page);
   await expect(page.getByText('All backed up')).toBeVisible();
-  await setOnline(page, false);
   await clickControl(page, 'Delete all data');
   await captureWithoutToast(page, 'account-delete');
+  await setOnline(page, false);
   await clickControl(page, 'Delete everything');
   await captureScreen(page, 'account-delete-pending');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();

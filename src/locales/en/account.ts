@@ -20,13 +20,13 @@ export const account = {
     syncing: 'Backing up…',
     offline: 'You’re offline',
     failed: 'Couldn’t back up',
-    waiting: 'Waiting to back up',
+    waiting: 'Backing up soon',
     lastToday: 'Last backup today at {{time}}',
     lastOnDate: 'Last backup {{date}} at {{time}}',
     timeFormat: 'h:mm\u00a0a',
     never: 'No backup yet',
-    pending_one: '{{count}} change saved only on this phone',
-    pending_other: '{{count}} changes saved only on this phone',
+    pending_one: '{{count}} change waiting',
+    pending_other: '{{count}} changes waiting',
     willRetry: 'We’ll keep trying',
     unreadable_one: '{{count}} item in your backup can’t be opened. Updating Splitline may help.',
     unreadable_other:
@@ -53,12 +53,14 @@ export const account = {
   deletion: {
     action: 'Delete all data',
     title: 'Delete all data?',
+    devices: { ios: 'this phone and your watch', android: 'this phone' },
     guestMessage:
-      'This erases your races, plan and profile from this phone and your watch. It can’t be undone.',
+      'Your races, plan and profile will be erased from {{devices}}. This can’t be undone.',
     signedOutMessage:
-      'This erases your races, plan and profile from this phone and your watch. Your backup stays: sign in first to delete it too.',
+      'Your races, plan and profile will be erased from {{devices}}. Your backup stays: sign in first to delete it too.',
     signedInMessage:
-      'This deletes your account and its backup, and erases your races, plan and profile from this phone and your watch. It can’t be undone. Apple will ask you to confirm.',
+      'Your account and its backup will be deleted, and your races, plan and profile erased from {{devices}}. This can’t be undone.',
+    appleNote: 'Apple will ask you to confirm.',
     subscriptionNote: {
       ios: 'This doesn’t end your subscription. Cancel it in the App Store.',
       android: 'This doesn’t end your subscription. Cancel it in Google Play.',
@@ -66,7 +68,7 @@ export const account = {
     confirm: 'Delete everything',
     pendingTitle: 'Deletion isn’t finished',
     pendingMessage:
-      'We’ll delete your account as soon as we can connect. Everything on this phone is erased then, including anything you add now.',
+      'We’ll delete your account as soon as we can connect. Your data on this phone goes with it, even what you add now.',
     offline: 'You’re offline.',
     failed: 'Your data couldn’t be erased from this phone. Please try again.',
   },

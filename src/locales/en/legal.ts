@@ -14,7 +14,7 @@ export const legal = {
       },
       {
         title: 'Location and heart rate',
-        body: 'With your permission, location is used while a race or workout runs, to work out distance and pace. Your route and positions are never saved or sent. Heart rate comes from your watch or a strap that you connect, and is saved as averages with your races and sessions. If you allow it, your workouts are also saved to Apple Health. Health data is never used for advertising or sold.',
+        body: 'With your permission, location is used while a race or workout runs, to work out distance and pace. Your route and positions are never saved or sent. Heart rate comes from your watch or a strap that you connect, and is saved as averages with your races and sessions. A paired strap’s name and identifier stay on this phone. If you allow it, the workouts and races that you time are also saved to Apple Health, where they stay until you delete them in the Health app. Health data is never used for advertising or sold.',
       },
       {
         title: 'The coach',

@@ -101,7 +101,7 @@ describe('the backup status', () => {
 
     await pressControl('Sign in with Apple');
 
-    expect(screen.getByText(/2 changes saved only on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/2 changes waiting/)).toBeOnTheScreen();
   });
 
   it('says that backup is unavailable in a build without a backend', async () => {

@@ -2,15 +2,13 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useStores } from '../../hooks/useStores';
-import { spacing } from '../../theme';
 import { BackupStatusRow } from './BackupStatusRow';
+import { SignInPrompt } from './SignInPrompt';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountSection() {
@@ -28,11 +26,7 @@ export function AccountSection() {
           subtitle={t('account.unavailable.message')}
         />
       )}
-      {(status === 'guest' || status === 'awaitingMerge') && (
-        <View style={styles.prompt}>
-          <SignInPrompt />
-        </View>
-      )}
+      {(status === 'guest' || status === 'awaitingMerge') && <SignInPrompt />}
       {status === 'deleting' && (
         <ListRow
           icon={Trash2}
@@ -51,7 +45,3 @@ export function AccountSection() {
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { paddingVertical: spacing.margin },
-});

@@ -16,7 +16,7 @@ export function DeleteDataRow() {
   const isOnline = useIsOnline();
   const { account, subscription } = useStores();
   const { status, accountId, hasUsedAccount } = useStore(account.state);
-  const isSubscriber = useStore(subscription.state, state => state.entitlement !== null);
+  const willRenew = useStore(subscription.state, state => state.entitlement?.willRenew);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deletion = useAsyncAction(account.deleteAllData);
   // A deletion that succeeds restarts the app, so this row outlives only a failed attempt.
@@ -24,8 +24,11 @@ export function DeleteDataRow() {
 
   const guestMessage = hasUsedAccount ? 'signedOutMessage' : 'guestMessage';
   const paragraphs = [
-    t(`account.deletion.${accountId === null ? guestMessage : 'signedInMessage'}`),
-    isSubscriber && t(`account.deletion.subscriptionNote.${platform}`),
+    t(`account.deletion.${accountId === null ? guestMessage : 'signedInMessage'}`, {
+      devices: t(`account.deletion.devices.${platform}`),
+    }),
+    accountId !== null && isOnline && t('account.deletion.appleNote'),
+    willRenew && t(`account.deletion.subscriptionNote.${platform}`),
   ];
   const offlineError = isPending && !isOnline ? t('account.deletion.offline') : undefined;
 

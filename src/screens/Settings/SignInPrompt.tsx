@@ -1,16 +1,18 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { IconCircle } from '../IconCircle';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { SignInButton } from './SignInButton';
+import { SignInButton } from '../../components/account/SignInButton';
+import { IconCircle } from '../../components/IconCircle';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
 
-/** Tells a guest why to sign in, above the button. The caller provides the card. */
+/** Tells a guest why to sign in, above the button. */
 export function SignInPrompt() {
   const { t } = useTranslation();
   return (
-    <Column gap="margin">
+    <Column gap="margin" style={styles.prompt}>
       <Row gap="md">
         <IconCircle icon={CloudUpload} color="run" />
         <Column fill>
@@ -24,3 +26,7 @@ export function SignInPrompt() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { paddingVertical: spacing.margin },
+});
