@@ -68,6 +68,21 @@ test('trial and its end', async ({ page }) => {
   await captureSection(page, /Plus ended/, 'settings-subscription-ended');
 });
 
+test('a subscription that another account holds', async ({ page }) => {
+  await openSettings(page);
+  await page.route('**/verifyPurchase', route =>
+    route.fulfill({ json: { result: { proofStatus: 'claimed', entitlement: null } } }),
+  );
+  await page.evaluate(async () => {
+    await devPhone.services.billing.grantSubscription('yearly', false);
+    await devPhone.restartApp();
+  });
+  await clickControl(page, 'Settings');
+  await captureSection(page, /belongs to another/, 'settings-subscription-claimed');
+  await openUpgrade(page);
+  await captureScreen(page, 'upgrade-claimed');
+});
+
 test('paid subscription', async ({ page }) => {
   await openSettings(page, 'subscriber');
   await captureSection(page, /Renews/, 'settings-subscription-paid');

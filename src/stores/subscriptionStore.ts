@@ -82,6 +82,11 @@ export function createSubscriptionStore(context: StoreContext, stores: { account
     return runStoreTask(async () => redeemProof(await billing.restore()));
   }
 
+  /** Asks the server again about a purchase whose outcome was `unverified`. */
+  function retryVerification(): Promise<PurchaseOutcome> {
+    return redeemProof(state.getState().proof);
+  }
+
   /** Calls a subscriber-only function with this device's proof. Rejects with a BackendError. */
   async function callPaidFunction(
     name: string,
@@ -108,6 +113,7 @@ export function createSubscriptionStore(context: StoreContext, stores: { account
     loadOffers,
     purchase,
     restore,
+    retryVerification,
     refresh,
     callPaidFunction,
     load,

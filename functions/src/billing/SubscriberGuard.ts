@@ -1,11 +1,11 @@
 /** The part of a callable's request that identifies the caller. */
-export interface PaidRequest {
+interface PaidRequest {
   auth?: { uid: string };
   /** Its `proof` field holds the caller's purchase proof, or null. */
   data: unknown;
 }
 
-export interface Subscriber {
+interface Subscriber {
   subscriptionId: string;
 }
 

@@ -23,7 +23,7 @@ export const STORE_NAMES = ['apple', 'google'] as const;
 export type StoreName = (typeof STORE_NAMES)[number];
 
 /** An App Store JWS with its certificate chain has about 6,000 characters. */
-export const MAX_PROOF_TOKEN_LENGTH = 16_384;
+const MAX_PROOF_TOKEN_LENGTH = 16_384;
 
 export const purchaseProofSchema = z.object({
   store: z.enum(STORE_NAMES),

@@ -2,14 +2,14 @@ export const subscription = {
   plus: 'Splitline Plus',
   headline: 'Race with\na plan.',
   benefits: {
-    watchTargets: { title: 'Pacing on your watch', detail: 'Know if you are ahead or behind' },
-    tunedPacing: { title: 'Pacing tuned to you', detail: 'Targets shaped by your own splits' },
+    watchTargets: { title: 'Pacing on your watch', detail: 'See if you’re ahead or behind' },
+    tunedPacing: { title: 'Pacing tuned to you', detail: 'Targets from your own splits' },
     personalPrediction: { title: 'Your own prediction', detail: 'It sharpens with every race' },
     benchmarks: {
-      title: 'Benchmarks and full history',
-      detail: 'Every split against your age group',
+      title: 'Benchmarks and history',
+      detail: 'Every race vs. your age group',
     },
-    coach: { title: 'A coach who knows your splits', detail: 'Answers from your own races' },
+    coach: { title: 'A coach who knows you', detail: 'Answers from your own splits' },
   },
 
   billingPeriod: 'Billing period',
@@ -41,8 +41,8 @@ export const subscription = {
     invalid: 'We couldn’t confirm this purchase. If you were charged, try Restore purchases.',
     noSubscription: 'We found no active subscription for this store account.',
   },
-  claimed:
-    'Your subscription belongs to another Splitline account. Restore purchases to move it to this one.',
+  claimed: 'Your subscription belongs to another Splitline account.',
+  moveSubscription: 'Move it to this account',
 
   unlock: 'Unlock with Plus',
   locked: {
@@ -74,13 +74,14 @@ export const subscription = {
 
   settings: {
     title: 'Subscription',
-    trial: 'Trial',
     freeTitle: 'Get Splitline Plus',
     freeSubtitle: 'You’re on the free plan',
     trialEnds: 'Free trial ends {{date}}',
     renews: 'Renews {{date}}',
     ends: 'Ends {{date}}',
     ended: 'Plus ended {{date}}. Your races are all still here.',
+    claimed:
+      'Your subscription belongs to another Splitline account. Restore purchases to move it to this one.',
     manage: 'Manage subscription',
     manageElsewhere: {
       apple: 'To change or cancel, open Subscriptions in your Apple Account.',

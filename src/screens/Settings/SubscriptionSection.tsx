@@ -41,13 +41,7 @@ function SubscriberGroup({ entitlement }: { entitlement: Entitlement }) {
         icon={Zap}
         title={t('subscription.plus')}
         subtitle={t(`subscription.settings.${expiryKey}`, { date: formatExpiry(entitlement) })}
-        trailing={
-          <Badge
-            label={t(
-              tier === 'trial' ? 'subscription.settings.trial' : `subscription.periods.${period}`,
-            )}
-          />
-        }
+        trailing={tier === 'paid' && <Badge label={t(`subscription.periods.${period}`)} />}
       />
       {isManagedHere && (
         <ListRow
@@ -80,7 +74,7 @@ function FreeGroup() {
       return t('subscription.outcomes.unverified');
     }
     if (proofStatus === 'claimed') {
-      return t('subscription.claimed');
+      return t('subscription.settings.claimed');
     }
     return entitlement
       ? t('subscription.settings.ended', { date: formatExpiry(entitlement) })

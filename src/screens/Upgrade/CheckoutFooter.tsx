@@ -51,18 +51,24 @@ export function CheckoutFooter({ offer }: { offer: Offer | undefined }) {
   const navigation = useNavigation();
   const { subscription } = useStores();
   const isLoadingOffers = useStore(subscription.offersState, ({ status }) => status === 'loading');
-  const isUnverified = useStore(subscription.state, state => state.proofStatus === 'unverified');
+  const proofStatus = useStore(subscription.state, state => state.proofStatus);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   const action = useAsyncAction(async (task: () => Promise<PurchaseOutcome> | Promise<void>) => {
     setOutcome(null);
     setOutcome((await task()) ?? null);
   });
   // Every purchase is unverified while it runs; only one that stays so needs an explanation.
-  const isAwaitingServer = isUnverified && !action.isRunning;
+  const isAwaitingServer = proofStatus === 'unverified' && !action.isRunning;
+  const isAlreadyPaid = isAwaitingServer || proofStatus === 'claimed';
+  // A background retry can settle the purchase after its outcome was reported.
+  const settledOutcome = outcome === 'unverified' ? null : outcome;
 
   function getMainAction() {
     if (isAwaitingServer) {
-      return { label: t('subscription.checkAgain'), task: subscription.refresh };
+      return { label: t('subscription.checkAgain'), task: subscription.retryVerification };
+    }
+    if (proofStatus === 'claimed') {
+      return { label: t('subscription.moveSubscription'), task: subscription.restore };
     }
     if (!offer) {
       const label = isLoadingOffers ? t('subscription.subscribe') : t('common.retry');
@@ -80,7 +86,7 @@ export function CheckoutFooter({ offer }: { offer: Offer | undefined }) {
   const { label, task } = getMainAction();
   return (
     <>
-      <OutcomeNotice outcome={isAwaitingServer ? 'unverified' : outcome} />
+      <OutcomeNotice outcome={isAwaitingServer ? 'unverified' : settledOutcome} />
       <Button
         label={action.isRunning ? t('subscription.working') : label}
         isLoading={action.isRunning}
@@ -88,7 +94,7 @@ export function CheckoutFooter({ offer }: { offer: Offer | undefined }) {
         onPress={() => action.run(task)}
       />
       <Column style={styles.terms}>
-        {offer && (
+        {offer && !isAlreadyPaid && (
           <Text variant="caption" color="secondaryText" align="center">
             {t(offer.trial ? 'subscription.renewalAfterTrial' : 'subscription.renewal', {
               price: t(`subscription.prices.${offer.period}`, { price: offer.displayPrice }),

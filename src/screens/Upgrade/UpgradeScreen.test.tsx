@@ -18,6 +18,15 @@ async function openUpgrade() {
   return phone;
 }
 
+async function openUnverifiedPurchase() {
+  const phone = await openUpgrade();
+  phone.backend.setFunction('verifyPurchase', () => {
+    throw new BackendError('deadline-exceeded', 'verifyPurchase timed out');
+  });
+  await pressControl(START_TRIAL);
+  return phone;
+}
+
 it("returns to Settings with the trial's end after a purchase", async () => {
   await openUpgrade();
 
@@ -44,15 +53,30 @@ it('says that the store refused the purchase', async () => {
 });
 
 it('offers no second purchase while the first is unverified', async () => {
-  const { backend } = await openUpgrade();
-  backend.setFunction('verifyPurchase', () => {
-    throw new BackendError('deadline-exceeded', 'verifyPurchase timed out');
-  });
-
-  await pressControl(START_TRIAL);
+  await openUnverifiedPurchase();
 
   expect(screen.getByRole('button', { name: 'Check again' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
+});
+
+it('says why Plus stays locked when a second check refuses the purchase', async () => {
+  const { backend } = await openUnverifiedPurchase();
+  backend.setFunction('verifyPurchase', () => ({ proofStatus: 'invalid', entitlement: null }));
+
+  await pressControl('Check again');
+
+  expect(screen.getByText(/If you were charged/)).toBeOnTheScreen();
+});
+
+it('offers to move a subscription that another account holds, not to buy a second', async () => {
+  const { backend, billing, appLifecycle } = await openUpgrade();
+  backend.setFunction('verifyPurchase', () => ({ proofStatus: 'claimed', entitlement: null }));
+  await billing.grantSubscription('yearly', false);
+
+  act(() => appLifecycle.enterForeground());
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: 'Move it to this account' })).toBeOnTheScreen();
 });
 
 it('replaces the offline notice with prices when the connection returns', async () => {

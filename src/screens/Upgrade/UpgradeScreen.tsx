@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../components/IconButton';
@@ -12,7 +12,6 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { BillingPeriod } from '../../domain/schemas/entitlement';
 import { useAccess } from '../../hooks/useAccess';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
@@ -20,6 +19,9 @@ import { colors, spacing, tints } from '../../theme';
 import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
 import { OfferPicker } from './OfferPicker';
+
+/** The window height that shows the benefits and the prices together, at the default text size. */
+const FULL_LAYOUT_HEIGHT = 780;
 
 /** Covers every way to become a subscriber: a purchase, a restore, a late approval or retry. */
 function useCloseWhenSubscribed() {
@@ -42,7 +44,8 @@ export function UpgradeScreen() {
   const navigation = useNavigation();
   const { subscription } = useStores();
   const isOnline = useIsOnline();
-  const isCompact = useIsCompact();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height < FULL_LAYOUT_HEIGHT * fontScale;
   const offersState = useStore(subscription.offersState);
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
   const offers = offersState.status === 'ready' ? offersState.offers : [];
@@ -62,17 +65,17 @@ export function UpgradeScreen() {
   return (
     <Screen header={header} footer={<CheckoutFooter offer={offer} />}>
       <Column gap="xs" style={styles.heading}>
-        <Text role="heading" variant="title" style={!isCompact && styles.largeHeadline}>
+        <Text role="heading" variant="title" style={!isShort && styles.largeHeadline}>
           {t('subscription.headline')}
         </Text>
         <Text variant="section" weight="semibold" color="action">
           {t('subscription.plus')}
         </Text>
       </Column>
-      {/* A compact screen has room for only one of the two without scrolling: prices go first. */}
-      {!isCompact && <BenefitList />}
+      {/* A short screen has room for only one of the two without scrolling: prices go first. */}
+      {!isShort && <BenefitList />}
       <OfferPicker offersState={offersState} selectedPeriod={offer?.period} onSelect={setPeriod} />
-      {isCompact && <BenefitList />}
+      {isShort && <BenefitList />}
     </Screen>
   );
 }
