@@ -4,7 +4,7 @@ import type { Race } from '../schemas/race';
 import { TRAINING_PLAN_ID, type TrainingPlan } from '../schemas/trainingPlan';
 import { addCalendarDays, countDaysBetween, toLocalDate, type LocalDate } from '../time/localDate';
 import { assessAthlete } from './assessAthlete';
-import { DAYS_IN_WEEK, listPlanWeeks, MIN_FULL_PLAN_DAYS } from './planWeeks';
+import { countPlanWeeks, DAYS_IN_WEEK, MIN_FULL_PLAN_DAYS } from './planWeeks';
 
 /** The plan for a later race starts this many days before it. */
 const MAX_PLAN_DAYS = 52 * DAYS_IN_WEEK;
@@ -56,7 +56,7 @@ export function buildPlan(inputs: PlanInputs): Draft<TrainingPlan> {
     trainingWeekdays: [...inputs.trainingWeekdays].sort((first, second) => first - second),
     daysPerWeek: inputs.trainingWeekdays.length,
     builtAt: now,
-    weeks: listPlanWeeks({ startDate, raceDate }).length,
+    weeks: countPlanWeeks({ startDate, raceDate }),
     athlete: assessAthlete(profile, races, today),
     racesUpdatedAt: inputs.racesUpdatedAt,
   };

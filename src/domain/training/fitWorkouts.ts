@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import type { Activity, StepBlock } from '../schemas/session';
@@ -12,11 +12,10 @@ const INCREMENT_MINUTES = 5;
 const SCALES = [1, 0.85, 0.7, 0.55, 0.4];
 const DELOAD_SCALES = SCALES.filter(scale => scale <= 0.7);
 
-/** A timed step that grows from its minimum to its maximum as the week's volume allows. */
+/** A timed step that grows to its maximum as the week's volume allows. */
 interface FlexibleStep {
   activity: Activity;
   minutes: number;
-  minMinutes: number;
   maxMinutes: number;
 }
 
@@ -31,10 +30,10 @@ export interface FittedWorkout extends ScheduledWorkout {
   steps: StepBlock[];
 }
 
-type WeekOptions = Omit<MainSetOptions, 'scale'>;
+type WeekOptions = Omit<MainSetOptions, 'scale' | 'variantIndex'>;
 
 function createFlexibleStep(activity: Activity, minMinutes: number, maxMinutes: number) {
-  return { activity, minutes: minMinutes, minMinutes, maxMinutes };
+  return { activity, minutes: minMinutes, maxMinutes };
 }
 
 function roundToIncrement(minutes: number): number {
@@ -49,9 +48,8 @@ function createEasyRun(kind: WorkoutKind, { week, scale }: MainSetOptions): Flex
   if (kind === 'long_run') {
     return createFlexibleStep('easy_run', roundToIncrement(35 * scale), 75);
   }
-  // Race week can hold a single session, whose short intervals alone would cut too much volume.
-  const canExtend = week.weeksToRace === 0 && kind === 'tempo_intervals';
-  return createFlexibleStep('easy_run', 0, canExtend ? 15 : 0);
+  // Race week can hold so few sessions that their short main sets alone would cut too much volume.
+  return createFlexibleStep('easy_run', 0, week.weeksToRace === 0 ? 15 : 0);
 }
 
 function createWorkout(scheduled: ScheduledWorkout, options: MainSetOptions): Workout {
@@ -70,11 +68,8 @@ function listFlexibleSteps({ easyRun, warmUp, coolDown }: Workout): FlexibleStep
   return [easyRun, warmUp, coolDown];
 }
 
-function getTotalMinutes(workouts: readonly Workout[]): number {
-  return (
-    getBlocksDurationSec(workouts.flatMap(({ mainSet }) => mainSet)) / 60 +
-    sumBy(workouts.flatMap(listFlexibleSteps), step => step.minutes)
-  );
+function getMinutes({ warmUp, mainSet, easyRun, coolDown }: Workout): number {
+  return warmUp.minutes + getBlocksDurationSec(mainSet) / 60 + easyRun.minutes + coolDown.minutes;
 }
 
 /** Returns the largest main sets that fit. If none does, one more workout becomes an easy run. */
@@ -85,14 +80,18 @@ function createFittingWorkouts(
 ): Workout[] {
   let workouts: Workout[] = [];
   for (const scale of options.week.isDeload ? DELOAD_SCALES : SCALES) {
-    workouts = scheduled.map(workout => createWorkout(workout, { ...options, scale }));
-    if (getTotalMinutes(workouts) <= maxMinutes) {
+    workouts = scheduled.map((workout, index) => {
+      const isRepeat = scheduled.findIndex(({ kind }) => kind === workout.kind) < index;
+      const variantIndex = options.week.index + (isRepeat ? 1 : 0);
+      return createWorkout(workout, { ...options, scale, variantIndex });
+    });
+    if (sumBy(workouts, getMinutes) <= maxMinutes) {
       return workouts;
     }
   }
   const longest = maxBy(
     workouts.filter(({ kind }) => kind !== 'easy_run'),
-    workout => getTotalMinutes([workout]),
+    getMinutes,
   );
   if (!longest) {
     return workouts;
@@ -106,15 +105,16 @@ function createFittingWorkouts(
 
 /** Spreads `spareMinutes` over `steps` in proportion to their ranges. */
 function extendSteps(steps: readonly FlexibleStep[], spareMinutes: number) {
-  for (let left = spareMinutes; left >= INCREMENT_MINUTES; left -= INCREMENT_MINUTES) {
-    const step = minBy(
-      steps.filter(({ minutes, maxMinutes }) => minutes < maxMinutes),
-      ({ minutes, minMinutes, maxMinutes }) =>
-        (minutes + INCREMENT_MINUTES - minMinutes) / (maxMinutes - minMinutes),
-    );
-    if (!step) {
-      return;
+  const increments: { step: FlexibleStep; rangeShare: number }[] = [];
+  for (const step of steps) {
+    const rangeMinutes = step.maxMinutes - step.minutes;
+    for (let added = INCREMENT_MINUTES; added <= rangeMinutes; added += INCREMENT_MINUTES) {
+      increments.push({ step, rangeShare: added / rangeMinutes });
     }
+  }
+  increments.sort((first, second) => first.rangeShare - second.rangeShare);
+  const incrementCount = Math.max(0, Math.floor(spareMinutes / INCREMENT_MINUTES));
+  for (const { step } of increments.slice(0, incrementCount)) {
     step.minutes += INCREMENT_MINUTES;
   }
 }
@@ -142,7 +142,7 @@ export function fitWorkouts(
   options: WeekOptions,
 ): FittedWorkout[] {
   const workouts = createFittingWorkouts(scheduled, maxMinutes, options);
-  extendSteps(workouts.flatMap(listFlexibleSteps), maxMinutes - getTotalMinutes(workouts));
+  extendSteps(workouts.flatMap(listFlexibleSteps), maxMinutes - sumBy(workouts, getMinutes));
   return workouts.map(workout => finishWorkout(workout, options.athlete));
 }
 

@@ -37,6 +37,21 @@ describe('phases', () => {
     expect(taperWeek?.plannedMinutes).toBeLessThan(0.8 * (baseWeek?.plannedMinutes ?? 0));
   });
 
+  it('makes race week the lightest week of a taper-only plan', () => {
+    const plan = createPlan({ dayCount: 20, trainingWeekdays: [1, 2, 3, 4, 5, 6] });
+    const [, taperWeek, raceWeek] = summarizeWeeks(plan, createSessions(plan));
+
+    expect(raceWeek?.plannedMinutes).toBeLessThan(0.9 * (taperWeek?.plannedMinutes ?? 0));
+  });
+
+  it('gives a weekend athlete with a Sunday race one session on the Wednesday before it', () => {
+    const sessions = createSessions(createPlan({ trainingWeekdays: [6, 7] }));
+
+    expect(sessions.filter(({ date }) => date >= '2027-03-29')).toMatchObject([
+      { date: '2027-03-31', type: 'tempo_intervals' },
+    ]);
+  });
+
   it('gives a race tomorrow no session', () => {
     expect(createSessions(createPlan({ dayCount: 1 }))).toEqual([]);
   });
@@ -79,6 +94,16 @@ describe('steps', () => {
     const steps = listSteps(filterByType(createSessions(), 'station_strength'), 'sled_push');
 
     expect([steps[0]?.loadKg, steps.at(-1)?.loadKg]).toEqual([105, 165]);
+  });
+
+  it('changes the lift between the two strength sessions of a week', () => {
+    const sessions = createSessions(createPlan({ trainingWeekdays: [1, 2, 3, 4, 6] }));
+    const firstSessions = filterByType(sessions, 'station_strength').slice(0, 2);
+
+    expect(firstSessions.map(({ steps }) => steps[1]?.steps[0]?.activity)).toEqual([
+      'squat',
+      'deadlift',
+    ]);
   });
 
   it('simulates 4 rounds, then 8', () => {

@@ -14,12 +14,12 @@ import { getSessionType } from './weekTemplates';
 
 const FIRST_WEEK_MINUTES_PER_DAY = 45;
 const MAX_MINUTES_PER_DAY = 70;
-/** The volume that a taper-only plan cuts from, since it has no earlier week. */
-const ASSUMED_MINUTES_PER_DAY = 60;
+/** A taper-only plan has no earlier week to cut from. */
+const TAPER_ONLY_MINUTES_PER_DAY = 35;
 const WEEKLY_GROWTH_FACTOR = 1.05;
 const MAX_GROWTH_FACTOR = 1.1;
 const DELOAD_FACTOR = 0.7;
-const TAPER_FACTOR = 0.56;
+const TAPER_FACTOR = 0.5;
 /** The other days of a simulation week, relative to their usual volume. */
 const SIMULATION_WEEK_FACTOR = 0.85;
 /** A shorter plan stops before the hardest stages instead of rushing through them. */
@@ -39,8 +39,11 @@ function getProgress({ index, weeksToRace, phase, isDeload }: PlanWeek): number 
   return phase === 'taper' ? 0 : Math.max(0, isDeload ? index - 3 : index) / peakIndex;
 }
 
-/** `referenceMinutes` is the volume of the last week without a deload or a simulation. */
-function getMaxMinutes(week: PlanWeek, daysPerWeek: number, referenceMinutes: number): number {
+/** `referenceMinutes` is the volume of the last week without a deload or a simulation, else Infinity. */
+function getMaxMinutes(week: PlanWeek, dayCount: number, referenceMinutes: number): number {
+  if (week.phase === 'taper' && referenceMinutes === Infinity) {
+    return dayCount * TAPER_ONLY_MINUTES_PER_DAY;
+  }
   if (week.phase === 'taper') {
     return referenceMinutes * TAPER_FACTOR;
   }
@@ -48,8 +51,8 @@ function getMaxMinutes(week: PlanWeek, daysPerWeek: number, referenceMinutes: nu
     return referenceMinutes * DELOAD_FACTOR;
   }
   return Math.min(
-    daysPerWeek * FIRST_WEEK_MINUTES_PER_DAY * WEEKLY_GROWTH_FACTOR ** week.index,
-    daysPerWeek * MAX_MINUTES_PER_DAY,
+    dayCount * FIRST_WEEK_MINUTES_PER_DAY * WEEKLY_GROWTH_FACTOR ** week.index,
+    dayCount * MAX_MINUTES_PER_DAY,
     referenceMinutes * MAX_GROWTH_FACTOR,
   );
 }
@@ -57,14 +60,15 @@ function getMaxMinutes(week: PlanWeek, daysPerWeek: number, referenceMinutes: nu
 function buildWorkouts(plan: Draft<TrainingPlan>): FittedWorkout[] {
   const { athlete, daysPerWeek } = plan;
   const weeks = listPlanWeeks(plan);
-  const schedule = scheduleWorkouts(weeks, listTrainingDays(weeks, plan.trainingWeekdays));
-  let referenceMinutes = daysPerWeek * ASSUMED_MINUTES_PER_DAY;
+  const schedule = scheduleWorkouts(weeks, listTrainingDays(weeks, plan));
+  let referenceMinutes = Infinity;
 
   return weeks.flatMap(week => {
     const options = { athlete, week, progress: getProgress(week) };
-    const maxMinutes = getMaxMinutes(week, daysPerWeek, referenceMinutes);
+    const scheduled = getItem(schedule, week.index);
+    const maxMinutes = getMaxMinutes(week, scheduled.length, referenceMinutes);
     const [simulations, others] = partition(
-      getItem(schedule, week.index),
+      scheduled,
       ({ kind }) => getSessionType(kind) === 'race_sim',
     );
     if (simulations.length > 0) {

@@ -37,6 +37,8 @@ export interface MainSetOptions {
   progress: number;
   /** Multiplies every repeat count, to fit the week's volume. */
   scale: number;
+  /** Rotates lifts and stations: the week's index, plus 1 in its second workout of a kind. */
+  variantIndex: number;
 }
 
 function scaleCount(count: number, scale: number): number {
@@ -48,14 +50,17 @@ function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
 }
 
 /** Returns the weakest station in even weeks, and each of the others in turn, then a second one. */
-function chooseStations({ athlete, week }: MainSetOptions): [StationCode, StationCode] {
+function chooseStations({ athlete, variantIndex }: MainSetOptions): [StationCode, StationCode] {
   const [weakest] = athlete.weakestStations;
   if (!weakest) {
-    return [getCyclicItem(STATION_CODES, week.index), getCyclicItem(STATION_CODES, week.index + 4)];
+    return [
+      getCyclicItem(STATION_CODES, variantIndex),
+      getCyclicItem(STATION_CODES, variantIndex + 4),
+    ];
   }
   const others = uniq([...athlete.weakestStations, ...STATION_CODES]).slice(1);
-  const turnIndex = Math.floor(week.index / 2);
-  const first = week.index % 2 === 0 ? weakest : getCyclicItem(others, turnIndex);
+  const turnIndex = Math.floor(variantIndex / 2);
+  const first = variantIndex % 2 === 0 ? weakest : getCyclicItem(others, turnIndex);
   return [first, getCyclicItem(others, turnIndex + 1)];
 }
 
@@ -103,24 +108,28 @@ function buildTempoIntervals({ athlete, week, progress, scale }: MainSetOptions)
   return [{ repeatCount: scaleCount(stage.repeatCount, scale), steps }];
 }
 
-/** A lift, then the stations. The week's focus station goes first and gets one more set. */
-function buildStationStrength({ athlete, week, progress, scale }: MainSetOptions): StepBlock[] {
+/** A lift, then the stations. The focus station goes first and gets one more set. */
+function buildStationStrength(options: MainSetOptions): StepBlock[] {
+  const { athlete, progress, scale, variantIndex } = options;
   const stage = getStage(STRENGTH_STAGES, progress);
-  const isEvenWeek = week.index % 2 === 0;
+  const isEvenVariant = variantIndex % 2 === 0;
   const stations: StationCode[] = [
-    isEvenWeek ? 'sled_push' : 'sled_pull',
+    isEvenVariant ? 'sled_push' : 'sled_pull',
     'farmers_carry',
     'sandbag_lunges',
     'wall_balls',
   ];
   const weakestStations = athlete.weakestStations.slice(0, STRENGTH_FOCUS_COUNT);
-  const focus = getCyclicItem(weakestStations.length > 0 ? weakestStations : stations, week.index);
+  const focus = getCyclicItem(
+    weakestStations.length > 0 ? weakestStations : stations,
+    variantIndex,
+  );
   const createBlock = (setCount: number, step: SessionStep, restSec: number) => ({
     repeatCount: scaleCount(setCount, scale),
     steps: [step, createTimedStep('rest', restSec, athlete)],
   });
 
-  const lift = createLiftStep(isEvenWeek ? 'squat' : 'deadlift', stage.liftRepCount);
+  const lift = createLiftStep(isEvenVariant ? 'squat' : 'deadlift', stage.liftRepCount);
   const stationCount = scaleCount(stations.length + 1, scale);
   const stationBlocks = uniq([focus, ...stations])
     .slice(0, stationCount)

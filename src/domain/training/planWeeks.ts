@@ -41,10 +41,14 @@ function getPhase(index: number, trainingWeekCount: number): Phase {
   return index < Math.round(trainingWeekCount * BASE_SHARE) ? 'base' : 'build';
 }
 
+export function countPlanWeeks({ startDate, raceDate }: PlanDates): number {
+  return Math.floor(countDaysBetween(startDate, raceDate) / DAYS_IN_WEEK) + 1;
+}
+
 export function listPlanWeeks({ startDate, raceDate }: PlanDates): PlanWeek[] {
-  const dayCount = countDaysBetween(startDate, raceDate);
-  const weekCount = Math.floor(dayCount / DAYS_IN_WEEK) + 1;
-  const trainingWeekCount = dayCount < MIN_FULL_PLAN_DAYS ? 0 : weekCount - 1;
+  const weekCount = countPlanWeeks({ startDate, raceDate });
+  const isTaperOnly = countDaysBetween(startDate, raceDate) < MIN_FULL_PLAN_DAYS;
+  const trainingWeekCount = isTaperOnly ? 0 : weekCount - 1;
   const phases = range(weekCount).map(index => getPhase(index, trainingWeekCount));
 
   return phases.map((phase, index) => {

@@ -1,4 +1,4 @@
-import { maxBy, partition } from 'es-toolkit/array';
+import { groupBy, maxBy, partition } from 'es-toolkit/array';
 
 import type { SessionType } from '../schemas/session';
 import type { PlanWeek } from './planWeeks';
@@ -24,22 +24,30 @@ function hasStationLoad(type: SessionType): boolean {
   return type === 'compromised_run' || type === 'station_strength' || type === 'race_sim';
 }
 
-/** Returns the days from `day` to the nearest workout whose type matches; Infinity without one. */
+/** Returns the days from `day` to the nearest workout whose type matches, at most `maxGapDays`. */
 function getGapDays(
-  day: TrainingDay,
+  { daysToRace }: TrainingDay,
   workouts: readonly ScheduledWorkout[],
   matches: (type: SessionType) => boolean,
+  maxGapDays: number,
 ): number {
-  return Math.min(
-    ...workouts
-      .filter(({ kind }) => matches(getSessionType(kind)))
-      .map(workout => Math.abs(workout.day.daysToRace - day.daysToRace)),
-  );
+  for (let gapDays = 1; gapDays < maxGapDays; gapDays += 1) {
+    const isAtGap = ({ day }: ScheduledWorkout) =>
+      day.daysToRace === daysToRace - gapDays || day.daysToRace === daysToRace + gapDays;
+    if (workouts.some(workout => isAtGap(workout) && matches(getSessionType(workout.kind)))) {
+      return gapDays;
+    }
+  }
+  return maxGapDays;
 }
 
+/** The day before a simulation and the two days after it are easy. */
 function isRecoveryDay(day: TrainingDay, workouts: readonly ScheduledWorkout[]): boolean {
-  const earlierWorkouts = workouts.filter(workout => workout.day.daysToRace > day.daysToRace);
-  return getGapDays(day, earlierWorkouts, type => type === 'race_sim') <= SIMULATION_RECOVERY_DAYS;
+  return workouts.some(workout => {
+    const daysAfter = workout.day.daysToRace - day.daysToRace;
+    const isNear = daysAfter >= -1 && daysAfter <= SIMULATION_RECOVERY_DAYS;
+    return isNear && getSessionType(workout.kind) === 'race_sim';
+  });
 }
 
 /** Returns how well `day` suits `kind` beside `workouts`: higher is better, and 0 is not allowed. */
@@ -54,10 +62,10 @@ function scoreDay(day: TrainingDay, kind: WorkoutKind, workouts: readonly Schedu
     return day.isWeekend ? 2 : 1;
   }
   if (kind === 'station_strength') {
-    return Math.min(getGapDays(day, workouts, hasStationLoad), MIN_GAP_DAYS);
+    return getGapDays(day, workouts, hasStationLoad, MIN_GAP_DAYS);
   }
-  const gapDays = getGapDays(day, workouts, isHardSession);
-  return gapDays < MIN_GAP_DAYS ? 0 : Math.min(gapDays, IDEAL_HARD_GAP_DAYS);
+  const gapDays = getGapDays(day, workouts, isHardSession, IDEAL_HARD_GAP_DAYS);
+  return gapDays < MIN_GAP_DAYS ? 0 : gapDays;
 }
 
 function scheduleWeek(
@@ -106,9 +114,10 @@ export function scheduleWorkouts(
   days: readonly TrainingDay[],
 ): ScheduledWorkout[][] {
   const fixedWorkouts = listFixedWorkouts(days);
+  const daysByWeek = groupBy(days, ({ week }) => week.index);
   let previousWorkouts: ScheduledWorkout[] = [];
   return weeks.map(week => {
-    const weekDays = days.filter(day => day.week === week);
+    const weekDays = daysByWeek[week.index] ?? [];
     previousWorkouts = scheduleWeek(week, weekDays, [...previousWorkouts, ...fixedWorkouts]);
     return previousWorkouts;
   });

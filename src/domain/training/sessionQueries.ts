@@ -4,6 +4,7 @@ import { STATION_CODES, type StationCode } from '../course/course';
 import type { Draft } from '../schemas/common';
 import type { Activity, Session, SessionType } from '../schemas/session';
 import { addCalendarDays, type LocalDate } from '../time/localDate';
+import { MIN_PACE_DISTANCE_M } from '../workout/stepResults';
 import { getBlocksDurationSec } from './steps';
 
 const MIN_LONG_RUN_MINUTES = 50;
@@ -54,6 +55,14 @@ export function isBesideHardSession(date: LocalDate, sessions: readonly Draft<Se
 
 export function isLongRun(session: Pick<Session, 'type' | 'steps'>): boolean {
   return session.type === 'easy_run' && getPlannedMinutes(session) >= MIN_LONG_RUN_MINUTES;
+}
+
+/** Returns the mean pace of a timed easy run or free workout. Other sessions include stops. */
+export function getRunPaceSecPerKm({ type, result }: Session): number | null {
+  if (type !== 'easy_run' || !result?.distanceM || result.distanceM < MIN_PACE_DISTANCE_M) {
+    return null;
+  }
+  return (1000 * result.durationSec) / result.distanceM;
 }
 
 /** A missed session is still planned, on a day that has passed. */

@@ -19,8 +19,13 @@ const PACE_FACTORS: Partial<Record<Activity, number>> = {
 };
 
 const LIFT_SEC_PER_REP = 5;
-/** Sled loads change in plates; lighter equipment comes in single kilograms. */
-const SLED_LOAD_INCREMENT_KG = 5;
+/** The sizes that gyms stock. Other equipment comes in single kilograms. */
+const LOAD_INCREMENTS_KG: Partial<Record<StationCode, number>> = {
+  sled_push: 5,
+  sled_pull: 5,
+  farmers_carry: 2,
+  sandbag_lunges: 2,
+};
 
 function getPace(activity: Activity, athlete: Athlete): number | null {
   const factor = PACE_FACTORS[activity];
@@ -32,7 +37,7 @@ function getLoadKg(stationCode: StationCode, athlete: Athlete, loadFactor: numbe
   if (raceLoadKg === null || loadFactor === 1) {
     return raceLoadKg;
   }
-  const incrementKg = stationCode.startsWith('sled') ? SLED_LOAD_INCREMENT_KG : 1;
+  const incrementKg = LOAD_INCREMENTS_KG[stationCode] ?? 1;
   return Math.round((raceLoadKg * loadFactor) / incrementKg) * incrementKg;
 }
 

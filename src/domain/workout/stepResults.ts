@@ -7,7 +7,7 @@ import { getWholeStepSec } from '../timer/readings';
 import { getAverageHeartRateBpm } from '../timer/totals';
 
 /** Over a shorter distance, the GPS error outweighs the pace. */
-const MIN_PACE_DISTANCE_M = 100;
+export const MIN_PACE_DISTANCE_M = 100;
 
 export interface StepResult {
   step: Step;
