@@ -1,7 +1,7 @@
 import { test, type Page } from '@playwright/test';
 
 import { buildRace } from '../../dev/samples/sampleRecords';
-import { addCalendarDays, toLocalDate } from '../../src/domain/time/localDate';
+import { addCalendarDays, getIsoWeekday, toLocalDate } from '../../src/domain/time/localDate';
 import { advanceClock, captureScreen, clickControl, openApp, scrollScreen } from '../preview';
 
 const DAY_MS = 86_400_000;
@@ -9,6 +9,10 @@ const DATE_CHECK_INTERVAL_MS = 60_000;
 
 function getDate(dayCount: number): string {
   return addCalendarDays(toLocalDate(Date.now()), dayCount);
+}
+
+function getNextSunday(minDayCount: number): string {
+  return getDate(minDayCount + 7 - getIsoWeekday(getDate(minDayCount)));
 }
 
 async function openPlan(page: Page, athlete: Parameters<typeof openApp>[1]) {
@@ -63,6 +67,12 @@ test('Plan setup', async ({ page }) => {
   await clickControl(page, 'Build my plan');
   await captureScreen(page, 'plan-setup-taper-only');
 
+  await openPlan(page, { profile: { raceDate: getNextSunday(70), trainingWeekdays: [6, 7] } });
+  await clickControl(page, 'Build my plan');
+  await page.evaluate(() => devPhone.services.keyValueStore.setFailure('write'));
+  await page.getByRole('button', { name: 'Build my plan' }).last().click();
+  await captureScreen(page, 'plan-setup-failed');
+
   await openPlan(page, 'free');
   await clickControl(page, 'Change race date or training days');
   await captureScreen(page, 'plan-setup');
@@ -92,6 +102,24 @@ test('Session detail', async ({ page }) => {
   await captureScreen(page, 'session-done');
   await page.evaluate(() => devPhone.services.notifier.tap('reminder/training/removed'));
   await captureScreen(page, 'session-missing');
+});
+
+test('Missed sessions and a failed edit', async ({ page }) => {
+  await openPlan(page, { profile: { raceDate: getDate(40), units: 'mi_lb' }, hasPlan: true });
+  await page.evaluate(durationMs => devPhone.services.clock.jump(durationMs), 14 * DAY_MS);
+  await advanceClock(page, DATE_CHECK_INTERVAL_MS);
+  await clickControl(page, 'Previous week');
+  await captureScreen(page, 'plan-missed');
+  await openSession(page, /Missed/);
+  await page.evaluate(() => devPhone.services.keyValueStore.setFailure('write'));
+  await clickControl(page, 'Mark done');
+  await captureScreen(page, 'session-failed');
+});
+
+test('Race simulation', async ({ page }) => {
+  await openPlan(page, { profile: { raceDate: getDate(20) }, hasPlan: true });
+  await openSession(page, /Race simulation/);
+  await captureScreen(page, 'session-simulation');
 });
 
 test('Reminders', async ({ page }) => {

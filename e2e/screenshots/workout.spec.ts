@@ -76,6 +76,29 @@ test('a free workout with location and Health denied', async ({ page }) => {
   await captureScreen(page, 'workout-summary-denied');
 });
 
+test('a saved free workout', async ({ page }) => {
+  await openApp(page, 'doubles');
+  await clickControl(page, 'Plan', 'tab');
+  await clickControl(page, /Free workout/);
+  await clickControl(page, 'Tap to start now');
+  await page.evaluate(() => {
+    devPhone.services.locationTracker.setPace(385);
+    devPhone.services.heartRateMonitor.setHeartRate(142);
+  });
+  await advanceClock(page, 400_000);
+  await captureScreen(page, 'workout-free');
+  await pressAdvance(page, 1);
+  await advanceClock(page, 5000);
+  await captureScreen(page, 'workout-free-summary');
+  await clickControl(page, 'Save workout');
+  await clickControl(page, /Today · Done/);
+  await captureScreen(page, 'session-free-workout');
+  await clickControl(page, 'Delete workout');
+  await page.evaluate(() => devPhone.services.keyValueStore.setFailure('write'));
+  await clickControl(page, /^Delete$/);
+  await captureScreen(page, 'session-delete-failed');
+});
+
 test('pairing a strap', async ({ page }) => {
   await openStrapSearch(page);
   await captureScreen(page, 'strap-intro');

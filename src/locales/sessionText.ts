@@ -70,18 +70,28 @@ export function getMainSetSummary(session: SessionContent, units: UnitSystem): s
     amount: getStepAmount(step),
     pace: getStepIntensity(step, units) ?? '',
     station: stations[0] ?? '',
-    stations: stations.join(', ').toLowerCase(),
+    // Two names would not fit on one line of a card.
+    stations: i18n.t('plan.summaries.stations', {
+      count: stations.length,
+      station: stations[0]?.toLowerCase() ?? '',
+    }),
   });
 }
 
-/** Returns "4 × 800 m + sled push · 55 min", or a free workout's "5.20 km · 31 min". */
+/** Returns "4 × 800 m + sled push · 55 min". */
 export function getSessionSummary(session: SessionContent, units: UnitSystem): string {
+  return joinDetails(getMainSetSummary(session, units), formatMinutes(getPlannedMinutes(session)));
+}
+
+/** Returns "5.20 km · 31 min" for a done session that was timed, else null. */
+export function getResultSummary({ status, result }: SessionContent, units: UnitSystem) {
   // A reopened session keeps its result, so that marking it done again restores it.
-  const result = session.status === 'done' ? session.result : undefined;
-  const distance = result?.distanceM ? formatDistance(result.distanceM, units) : null;
+  if (status !== 'done' || !result) {
+    return null;
+  }
   return joinDetails(
-    getMainSetSummary(session, units) ?? distance,
-    formatMinutes(result ? result.durationSec / 60 : getPlannedMinutes(session)),
+    result.distanceM ? formatDistance(result.distanceM, units) : null,
+    formatMinutes(Math.max(1, result.durationSec / 60)),
   );
 }
 

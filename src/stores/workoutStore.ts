@@ -22,9 +22,11 @@ export function createWorkoutStore(
 ) {
   const { services, database, records } = context;
   const storedSavedIds = createDeviceValue(database, 'savedWorkoutIds', z.array(idSchema));
+  const storedHasSeenPrompt = createDeviceValue(database, 'hasSeenAlertsPrompt', z.boolean());
   const stepAlerts = createStepAlerts(services.notifier);
   const healthExport = createHealthExport(context);
   let savedIds: string[] = [];
+  let hasSeenPrompt = false;
 
   function saveResult({ sessionId, timer }: Activity): Promise<void> {
     const result = getWorkoutResult(timer);
@@ -69,7 +71,15 @@ export function createWorkoutStore(
   return {
     saveFinishedWorkout,
     saveLiveWorkout,
+    hasSeenAlertsPrompt: () => hasSeenPrompt,
+    /** Nearly every session has a timed step, so the prompt is shown once. Settings offers it again. */
+    async markAlertsPromptSeen() {
+      hasSeenPrompt = true;
+      // After a failed write, the prompt is shown again in the next launch.
+      await Promise.allSettled([storedHasSeenPrompt.write(true)]);
+    },
     async load() {
+      hasSeenPrompt = (await storedHasSeenPrompt.read()) ?? false;
       savedIds = (await storedSavedIds.read()) ?? [];
       await healthExport.load();
     },

@@ -14,7 +14,7 @@ import {
   formatMinutes,
   getDayLabel,
   getMainSetSummary,
-  getSessionSummary,
+  getResultSummary,
   getSessionTitle,
 } from '../../locales/sessionText';
 import { colors } from '../../theme';
@@ -42,6 +42,7 @@ export function SessionCard({ session, detail }: SessionCardProps) {
   const startSession = useStartSession();
   const status = getDisplayStatus(session, today);
   const title = getSessionTitle(session);
+  const mainSet = getMainSetSummary(session, units) ?? undefined;
   const dayLabel = getDayLabel(session.date, today);
   const sharedProps = {
     icon: getSessionIcon(session),
@@ -55,7 +56,7 @@ export function SessionCard({ session, detail }: SessionCardProps) {
       <ActionCard
         {...sharedProps}
         overline={overline}
-        subtitle={getSessionSummary(session, units)}
+        subtitle={getResultSummary(session, units) ?? mainSet}
         trailing={STATUS_ICONS[status]}
       />
     );
@@ -66,7 +67,7 @@ export function SessionCard({ session, detail }: SessionCardProps) {
       {...sharedProps}
       accent={SESSION_ACCENTS[session.type]}
       overline={joinDetails(dayLabel, detail ?? formatMinutes(getPlannedMinutes(session)))}
-      subtitle={getMainSetSummary(session, units) ?? undefined}
+      subtitle={mainSet}
       play={session.date === today ? play : undefined}
     />
   );

@@ -20,6 +20,7 @@ export function StartOnWatchButton({ session }: { session: Session }) {
   return (
     <>
       <Button
+        fill
         icon={Watch}
         label={t('watch.start')}
         variant="secondary"

@@ -15,7 +15,7 @@ export const reminders = {
     notificationBody: 'Log your result to see where you gained and lost time.',
   },
   denied: 'Notifications are off',
-  deniedHint: 'Allow them in your phone’s settings to get reminders.',
+  deniedHint: 'Allow them in your phone’s settings',
   scheduleFailed: 'Your reminders couldn’t be scheduled',
   channels: { reminders: 'Reminders', workout: 'Workout steps' },
 } as const;

@@ -15,12 +15,12 @@ export const sensors = {
   health: {
     title: 'Apple Health',
     purpose: 'Saves the workouts you time',
-    denied: 'Workouts stay in Splitline. Allow it under Privacy & Security, then Health',
+    denied: 'Allow it in Privacy & Security, under Health',
   },
   notifications: {
     title: 'Notifications',
     purpose: 'Step alerts and reminders',
-    denied: 'No reminders, or step alerts while locked',
+    denied: 'No step alerts or reminders',
   },
   strap: {
     title: 'Heart-rate strap',

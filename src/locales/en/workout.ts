@@ -32,17 +32,15 @@ export const workout = {
   alerts: {
     title: 'Know when a step ends',
     message:
-      'This session has timed steps. With notifications on, your phone tells you when each one ends, even while it’s locked.',
+      'With notifications on, your phone tells you when a timed step ends, even while it’s locked.',
     allow: 'Turn on notifications',
     skip: 'Start without them',
     finishBody: 'Open Splitline to save it.',
   },
+  metrics: { time: 'Time', distance: 'Distance', pace: 'Avg pace', heartRate: 'Avg heart rate' },
   summary: {
     endedEarly: 'Workout ended',
     stepCount: '{{stepCount}} of {{totalCount}} steps',
-    distance: 'Distance',
-    pace: 'Average pace',
-    heartRate: 'Average heart rate',
     steps: 'Steps',
     save: 'Save workout',
     discard: 'Discard',
@@ -50,10 +48,10 @@ export const workout = {
   },
   health: {
     granted: 'Saving also adds this workout to Apple Health.',
-    undetermined: 'Splitline can add your workouts to Apple Health.',
+    undetermined: 'Add your workouts to Apple Health.',
     connect: 'Connect Apple Health',
     denied:
-      'Apple Health access is off, so this workout stays in Splitline. To change that, go to Privacy & Security, then Health, in Settings.',
+      'Apple Health access is off, so this workout stays in Splitline. Allow it in Settings, under Privacy & Security, then Health.',
     failed: 'Saved in Splitline, but not in Apple Health.',
   },
 } as const;

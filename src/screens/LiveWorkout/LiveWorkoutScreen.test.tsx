@@ -57,6 +57,16 @@ describe('starting', () => {
     );
   });
 
+  it('does not ask for notifications again after they were skipped', async () => {
+    await startPlannedSession('Compromised run');
+    await pressControl('Start without them');
+    await pressControl('Close');
+
+    await pressControl('Start on phone');
+
+    expect(screen.getByRole('button', { name: 'Tap to start now' })).toBeOnTheScreen();
+  });
+
   it('runs a race simulation on the race timer', async () => {
     // Three weeks before a race, the current week has a simulation.
     await startPlannedSession('Race simulation', '2027-01-30');

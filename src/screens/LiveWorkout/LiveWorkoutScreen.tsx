@@ -19,7 +19,7 @@ import { PauseButton } from './PauseButton';
 import { WorkoutMenu } from './WorkoutMenu';
 
 export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>) {
-  const { liveTimer, sensors } = useStores();
+  const { liveTimer, sensors, workout } = useStores();
   const pendingSetup = useStore(liveTimer.state, state => state.pendingSetup);
   const advanceLabel = useActivity(liveTimer.state, activity =>
     isFinal(activity.timer) ? null : getAdvanceLabel(activity),
@@ -27,11 +27,17 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>) {
   const isClosed = pendingSetup === null && advanceLabel === null;
   const [needsAlertsPrompt, setNeedsAlertsPrompt] = useState(
     () =>
+      !workout.hasSeenAlertsPrompt() &&
       sensors.state.getState().notifications === 'undetermined' &&
       pendingSetup?.program.steps.some(({ end }) => end.type === 'time'),
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
+
+  function closeAlertsPrompt() {
+    setNeedsAlertsPrompt(false);
+    void workout.markAlertsPromptSeen();
+  }
 
   useLiveScreen(pendingSetup ? () => void liveTimer.dismiss() : openMenu);
 
@@ -47,11 +53,7 @@ export function LiveWorkoutScreen({ navigation }: ScreenProps<'LiveWorkout'>) {
   }, [isClosed, liveTimer, navigation]);
 
   if (pendingSetup) {
-    return needsAlertsPrompt ? (
-      <AlertsPrompt onContinue={() => setNeedsAlertsPrompt(false)} />
-    ) : (
-      <StartSequence />
-    );
+    return needsAlertsPrompt ? <AlertsPrompt onContinue={closeAlertsPrompt} /> : <StartSequence />;
   }
   if (advanceLabel === null) {
     return null;

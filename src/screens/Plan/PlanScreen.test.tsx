@@ -6,11 +6,13 @@ import { buildRace } from '../../../dev/samples/sampleRecords';
 import type { Athlete } from '../../../dev/samples/seedAthlete';
 import {
   createPhone,
+  launchApp,
   pressControl,
   readStoredRecords,
   renderApp,
   settleApp,
 } from '../../../test/renderApp';
+import { startDevice } from '../../../test/startDevice';
 
 // Today is Monday 11 January 2027. The sample plan trains on Monday, Wednesday, Friday and Saturday.
 const ATHLETE: Athlete = { profile: { raceDate: '2027-03-06' }, hasPlan: true };
@@ -62,6 +64,14 @@ describe('Plan', () => {
     await pressControl('Build my plan');
 
     expect(screen.getByText('0 of 47 sessions done')).toBeOnTheScreen();
+  });
+
+  it('names the day that race week adds for a weekend athlete', async () => {
+    await openPlan({ profile: { raceDate: '2027-04-04', trainingWeekdays: [6, 7] } });
+
+    await pressControl('Build my plan');
+
+    expect(screen.getByText(/adds a short session on Wednesday/)).toBeOnTheScreen();
   });
 
   it('builds no plan without a race date', async () => {
@@ -133,6 +143,40 @@ describe('Session Detail', () => {
     await pressControl('Mark done');
 
     expect(screen.getByRole('alert', { name: /didn’t save/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a free workout', () => {
+  async function openFreeWorkout() {
+    const services = createPhone();
+    const device = await startDevice({}, services);
+    await device.stores.training.saveFreeWorkout({
+      startedAt: services.clock.now(),
+      durationSec: 1650,
+      distanceM: 5000,
+      raceId: null,
+      heartRateAvg: null,
+    });
+    device.stop();
+    await launchApp(services);
+    await pressControl('Plan', 'tab');
+    await pressControl(/5\.00\skm/);
+    return services;
+  }
+
+  it('shows its average pace', async () => {
+    await openFreeWorkout();
+
+    expect(screen.getByText('5:30 /km')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const services = await openFreeWorkout();
+
+    await pressControl('Delete workout');
+    await pressControl('Delete');
+
+    expect((await readStoredRecords(services)).sessions).toEqual([]);
   });
 });
 

@@ -83,6 +83,12 @@ function Day({ date, session, isRaceDay }: DayProps) {
   );
 }
 
+/** The plan's session stands for a day that also holds a free workout. */
+function findSession({ sessions }: WeekSummary, date: LocalDate): Session | undefined {
+  const daySessions = sessions.filter(session => session.date === date);
+  return daySessions.find(({ planId }) => planId !== null) ?? daySessions[0];
+}
+
 export function WeekStrip({ week, raceDate }: { week: WeekSummary; raceDate: LocalDate }) {
   return (
     <Row>
@@ -90,7 +96,7 @@ export function WeekStrip({ week, raceDate }: { week: WeekSummary; raceDate: Loc
         <Day
           key={date}
           date={date}
-          session={week.sessions.find(session => session.date === date)}
+          session={findSession(week, date)}
           isRaceDay={date === raceDate}
         />
       ))}

@@ -9,6 +9,7 @@ import { parseLocalDate } from '../../domain/time/localDate';
 import { buildPlan, type PlanSettings } from '../../domain/training/buildPlan';
 import { generateSessions } from '../../domain/training/generateSessions';
 import { findStoredPlan, summarizeWeeks } from '../../domain/training/planQueries';
+import { findExtraTaperDate } from '../../domain/training/trainingDays';
 import { useProfile, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../locales/format';
@@ -35,9 +36,13 @@ export function PlanPreview({ raceDate, trainingWeekdays }: PlanSettings) {
     return { startDate: plan.startDate, weeks: summarizeWeeks(plan, generateSessions(plan)) };
   }, [raceDate, trainingWeekdays, profile, races, previousPlan, today]);
 
+  const extraDate = findExtraTaperDate({ raceDate, trainingWeekdays });
   const notes = [
     weeks[0]?.phase === 'taper' && t('plan.setup.taperOnly'),
     startDate > today && t('plan.setup.lateStart', { date: formatDate(startDate, 'date') }),
+    extraDate !== null &&
+      extraDate >= today &&
+      t('plan.setup.extraDay', { weekday: formatDate(extraDate, 'weekday') }),
     previousPlan !== null && previousPlan.raceDate > today && t('plan.setup.rebuildHint'),
   ].filter(Boolean);
 

@@ -45,7 +45,7 @@ export function PlanSetupScreen({ navigation }: ScreenProps<'PlanSetup'>) {
 
   return (
     <Screen
-      header={<NavigationBar title={t('plan.setup.title')} />}
+      header={<NavigationBar exit="close" title={t('plan.setup.title')} />}
       footer={
         <>
           {save.hasFailed && <Notice accent="alert" message={t('common.saveFailed')} />}

@@ -16,7 +16,11 @@ export function DeleteWorkoutButton({ sessionId, onDeleted }: DeleteWorkoutButto
   const { t } = useTranslation();
   const { training } = useStores();
   const [isOpen, setIsOpen] = useState(false);
-  const deletion = useAsyncAction(() => training.deleteFreeWorkout(sessionId).then(onDeleted));
+  const deletion = useAsyncAction(async () => {
+    await training.deleteFreeWorkout(sessionId);
+    setIsOpen(false);
+    onDeleted();
+  });
 
   return (
     <>

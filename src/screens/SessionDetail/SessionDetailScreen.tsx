@@ -1,12 +1,13 @@
 import { StackActions } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
 import { StartOnWatchButton } from '../../components/watch/StartOnWatchButton';
 import { useRecords } from '../../hooks/useRecords';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -20,9 +21,12 @@ import { StepList } from './StepList';
 export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionDetail'>) {
   const { t } = useTranslation();
   const startSession = useStartSession();
-  const session = useRecords(state =>
+  const storedSession = useRecords(state =>
     state.sessions.find(({ id }) => id === route.params.sessionId),
   );
+  // A deleted free workout stays visible while the screen closes.
+  const [freeWorkout] = useState(storedSession?.planId === null ? storedSession : undefined);
+  const session = storedSession ?? freeWorkout;
 
   if (!session) {
     return (
@@ -43,14 +47,10 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   }
 
   const footer = session.status === 'planned' && (
-    <>
-      <Button
-        icon={Smartphone}
-        label={t('plan.detail.startOnPhone')}
-        onPress={() => startSession(session)}
-      />
+    <Row gap="gap" align="stretch">
       <StartOnWatchButton session={session} />
-    </>
+      <Button fill label={t('plan.detail.startOnPhone')} onPress={() => startSession(session)} />
+    </Row>
   );
   return (
     <Screen header={<NavigationBar />} footer={footer}>

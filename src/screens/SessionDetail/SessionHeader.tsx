@@ -11,7 +11,7 @@ import { getDisplayStatus } from '../../domain/training/sessionQueries';
 import { useProfile } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../locales/format';
-import { getSessionSummary, getSessionTitle } from '../../locales/sessionText';
+import { getMainSetSummary, getSessionTitle } from '../../locales/sessionText';
 
 const STATUS_COLORS = { done: 'action', skipped: 'softText', missed: 'time' } as const;
 
@@ -36,7 +36,7 @@ export function SessionHeader({ session }: { session: Session }) {
       </Row>
       {session.planId !== null && (
         <Column gap="xs">
-          <Text variant="headline">{getSessionSummary(session, units)}</Text>
+          <Text variant="headline">{getMainSetSummary(session, units)}</Text>
           <Text variant="secondary" color="softText">
             {t(`plan.purposes.${session.type}`)}
           </Text>

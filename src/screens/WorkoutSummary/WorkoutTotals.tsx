@@ -6,16 +6,16 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { LiveFigure } from '../../components/live/LiveFigure';
-import { Metric } from '../../components/Metric';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { WorkoutMetrics } from '../../components/workout/WorkoutMetrics';
 import { formatDuration } from '../../domain/time/formatDuration';
 import type { Activity } from '../../domain/timer/activity';
 import { getWorkoutResult } from '../../domain/workout/getWorkoutResult';
 import { getAveragePaceSecPerKm, listStepResults } from '../../domain/workout/stepResults';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useProfile, useRecords } from '../../hooks/useRecords';
-import { formatDistance, formatPace, joinDetails } from '../../locales/format';
+import { useRecords } from '../../hooks/useRecords';
+import { joinDetails } from '../../locales/format';
 import { getSessionTitle } from '../../locales/sessionText';
 import { spacing } from '../../theme';
 
@@ -45,39 +45,20 @@ function Headline({ activity, durationSec }: { activity: Activity; durationSec: 
 }
 
 export function WorkoutTotals({ activity }: { activity: Activity }) {
-  const { t } = useTranslation();
-  const { units } = useProfile();
-  const variant = useIsCompact() ? 'figure' : 'metric';
   const { durationSec, distanceM, heartRateAvg } = getWorkoutResult(activity.timer);
-  const paceSecPerKm = getAveragePaceSecPerKm(listStepResults(activity));
-  const noValue = t('common.noValue');
   return (
     <>
       <Headline activity={activity} durationSec={durationSec} />
-      <Card gap="md">
-        <Row gap="gap" align="flex-start">
-          <Metric
-            label={t('workout.summary.distance')}
-            value={distanceM === null ? noValue : formatDistance(distanceM, units)}
-            color="run"
-            variant={variant}
-            fill
+      {(distanceM !== null || heartRateAvg !== null) && (
+        <Card>
+          <WorkoutMetrics
+            durationSec={null}
+            distanceM={distanceM}
+            paceSecPerKm={getAveragePaceSecPerKm(listStepResults(activity))}
+            heartRateBpm={heartRateAvg}
           />
-          <Metric
-            label={t('workout.summary.pace')}
-            value={paceSecPerKm === null ? noValue : formatPace(paceSecPerKm, units)}
-            color="run"
-            variant={variant}
-            fill
-          />
-        </Row>
-        <Metric
-          label={t('workout.summary.heartRate')}
-          value={heartRateAvg === null ? noValue : t('common.units.bpm', { value: heartRateAvg })}
-          color="alert"
-          variant={variant}
-        />
-      </Card>
+        </Card>
+      )}
     </>
   );
 }

@@ -26,6 +26,12 @@ describe('format 1', () => {
     );
   });
 
+  it('opens the answered notification prompt', async () => {
+    const { stores } = await startFromFixture();
+
+    expect(stores.workout.hasSeenAlertsPrompt()).toBe(true);
+  });
+
   it('opens the ids of saved workouts', async () => {
     const { stores } = await startFromFixture();
 
