@@ -43,18 +43,18 @@ export function ActionCard({
   trailing = <ChevronRight size={22} color={colors.secondaryText} />,
 }: ActionCardProps) {
   const color = accent ?? 'action';
-  const iconSize = useIsCompact() ? 40 : 48;
+  const isCompact = useIsCompact();
   return (
     <View style={[styles.card, { backgroundColor: accent ? tints[accent] : colors.card }]}>
       <Touchable onPress={onPress} style={[styles.body, play && styles.bodyBesidePlay]}>
-        <IconCircle icon={icon} color={color} size={iconSize} />
+        <IconCircle icon={icon} color={color} size={isCompact ? 40 : 48} />
         <Column fill>
           {overline !== undefined && (
             <Text variant="label" color={color}>
               {overline}
             </Text>
           )}
-          <Text variant={overline ? 'section' : 'headline'}>{title}</Text>
+          <Text variant={overline && !isCompact ? 'section' : 'headline'}>{title}</Text>
           {subtitle !== undefined && (
             <Text variant="secondary" color={accent ? 'softText' : 'secondaryText'}>
               {subtitle}

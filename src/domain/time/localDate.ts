@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -16,8 +15,11 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
+/** Counts in UTC, which has no daylight-saving changes and parses several times faster. */
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  const utcDate = new Date(date);
+  utcDate.setUTCDate(utcDate.getUTCDate() + dayCount);
+  return utcDate.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Negative when `endDate` is before `startDate`. */
