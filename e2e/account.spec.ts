@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
+import { signIn } from './accountSteps';
 import { clickControl, openApp } from './preview';
-
-async function signIn(page: Page, accountName: string) {
-  await page.evaluate(name => devPhone.services.appleSignIn.setAccount(name), accountName);
-  await clickControl(page, 'Sign in with Apple');
-}
 
 test('a race that a guest backs up appears in a second browser', async ({ page, browser }) => {
   const accountName = randomUUID();

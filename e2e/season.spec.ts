@@ -3,6 +3,7 @@ import { sum } from 'es-toolkit/math';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { signIn } from './accountSteps';
 import { openRaceSetup, RACE_STEPS_SEC } from './liveRaceSteps';
 import { advanceClock, clickControl, openApp } from './preview';
 import { tapThroughWatchSteps } from './watchSteps';
@@ -26,11 +27,6 @@ async function pasteResult(page: Page, fixtureName: string, monthsAgo: number) {
   await pageCalendar(page, 'Previous', monthsAgo);
   await clickControl(page, 'Save race');
   await clickControl(page, /^Back$/);
-}
-
-async function signIn(page: Page, accountName: string) {
-  await page.evaluate(name => devPhone.services.appleSignIn.setAccount(name), accountName);
-  await clickControl(page, 'Sign in with Apple');
 }
 
 test('an athlete goes through a season, from onboarding to deleting their data', async ({

@@ -142,3 +142,16 @@ it("tells a guest when the phone's storage cannot be erased", async () => {
 
   expect(device.services.toast.messages).toContain(i18n.t('account.deletion.failed'));
 });
+
+it('retries a failed local wipe after a backoff', async () => {
+  const { clock, keyValueStore } = device.services;
+  const remove = jest.spyOn(keyValueStore, 'remove').mockRejectedValueOnce(new Error('Disk error'));
+  await device.stores.account.deleteAllData();
+  await waitForBackgroundWork();
+  expect(remove).toHaveBeenCalledTimes(1);
+
+  clock.advance(MAX_DELAY_MS);
+  await waitForBackgroundWork();
+
+  expect(device.stores.records.state.getState().races).toEqual([]);
+});

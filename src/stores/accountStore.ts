@@ -144,7 +144,6 @@ export function createAccountStore(
       const { session } = link;
       if (!session || session.status === 'awaitingMerge') {
         await signOut();
-        // The wipe restarts the app even when it fails, so only a toast can report the failure.
         await deleteLocalData().catch(() => toast.show(i18n.t('account.deletion.failed')));
       } else if (session.status === 'deleting') {
         await deletion.retryNow();

@@ -52,15 +52,13 @@ export function createAppStore(services: Services) {
     }
   }
 
+  /** Rejects when the wipe fails, and leaves the stores running. */
   async function deleteLocalData(context: StoreContext, stores: Stores) {
+    await context.database.wipe();
     stop();
-    try {
-      // An unreachable watch or notification center must not keep the data on the phone.
-      await Promise.allSettled(listLifecycles(stores).map(store => store.clear?.()));
-      await context.database.wipe();
-    } finally {
-      await start();
-    }
+    // An unreachable watch or notification center must not block the restart.
+    await Promise.allSettled(listLifecycles(stores).map(store => store.clear?.()));
+    await start();
   }
 
   return { state, start, stop };
