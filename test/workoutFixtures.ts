@@ -20,7 +20,7 @@ function createStep(
 }
 
 /** Its steps end by time (5:00, 1:00), distance (400 m), tap, and time (2:00). */
-export const TEST_SESSION: Draft<Session> = {
+const TEST_SESSION: Draft<Session> = {
   id: 'test-session',
   planId: 'test-plan',
   date: '2027-01-11',

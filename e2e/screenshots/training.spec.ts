@@ -116,6 +116,23 @@ test('Missed sessions and a failed edit', async ({ page }) => {
   await captureScreen(page, 'session-failed');
 });
 
+test('A failed rebuild', async ({ page }) => {
+  await openPlan(page, 'free');
+  await clickControl(page, 'Change race date or training days');
+  await clickControl(page, 'Tuesday', 'checkbox');
+  // The settings are written, and then their sessions are not.
+  await page.evaluate(() => {
+    const { keyValueStore } = devPhone.services;
+    const { write } = keyValueStore;
+    keyValueStore.write = pairs => write(pairs).then(() => void keyValueStore.setFailure('write'));
+  });
+  await clickControl(page, 'Update plan');
+  await clickControl(page, 'Close');
+  await captureScreen(page, 'plan-setup-discard');
+  await clickControl(page, /^Discard/);
+  await captureScreen(page, 'plan-rebuild-failed');
+});
+
 test('Race simulation', async ({ page }) => {
   await openPlan(page, { profile: { raceDate: getDate(20) }, hasPlan: true });
   await openSession(page, /Race simulation/);
@@ -128,6 +145,12 @@ test('Reminders', async ({ page }) => {
   await clickControl(page, 'Training reminder', 'switch');
   await page.getByText('Result reminder').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-reminders');
+  await page.evaluate(() => {
+    devPhone.services.notifier.schedule = () => Promise.reject(new Error('Simulated failure'));
+  });
+  await clickControl(page, 'Result reminder', 'switch');
+  await page.getByText(/couldn’t be scheduled/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-reminders-failed');
   await page.evaluate(() => devPhone.services.notifier.setPermission('denied'));
   await clickControl(page, 'Result reminder', 'switch');
   await captureScreen(page, 'settings-reminders-denied');

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { WeekSummary } from '../../domain/training/planQueries';
@@ -22,6 +22,19 @@ const MIN_BAR_HEIGHT = 4;
 const DRAW_IN_MS = 400;
 /** The gap and corner radius of the bars shrink in a chart of more weeks than this. */
 const FULL_SIZE_WEEK_COUNT = 14;
+
+/** A label starts at its phase. The taper is narrower than its label, so the others make room. */
+function getLabelStyle(phase: Phase, weekShare: number): ViewStyle {
+  const width = `${100 * weekShare}%` as const;
+  switch (phase) {
+    case 'taper':
+      return { minWidth: width };
+    case 'peak':
+      return { flexGrow: 1, paddingRight: spacing.sm };
+    default:
+      return { width, flexShrink: 1 };
+  }
+}
 
 interface PhaseChartProps {
   weeks: readonly WeekSummary<unknown>[];
@@ -81,14 +94,7 @@ export function PhaseChart({ weeks, selectedIndex, onSelect }: PhaseChartProps) 
       </Row>
       <Row>
         {phases.map(({ phase, label, count }) => (
-          <View
-            key={phase}
-            style={[
-              styles.phase,
-              phase === 'peak' && styles.shrink,
-              { width: `${(100 * count) / weeks.length}%` },
-            ]}
-          >
+          <View key={phase} style={getLabelStyle(phase, count / weeks.length)}>
             <Text
               variant="caption"
               weight="semibold"
@@ -107,7 +113,4 @@ export function PhaseChart({ weeks, selectedIndex, onSelect }: PhaseChartProps) 
 
 const styles = StyleSheet.create({
   column: { flex: 1, justifyContent: 'flex-end' },
-  // The one-week taper is narrower than its label, and takes the difference from the peak.
-  phase: { minWidth: 40 },
-  shrink: { flexShrink: 1 },
 });

@@ -42,7 +42,7 @@ export function SessionHeader({ session }: { session: Session }) {
           </Text>
         </Column>
       )}
-      {status !== 'planned' && (
+      {session.planId !== null && status !== 'planned' && (
         <Badge label={t(`plan.statuses.${status}`)} color={STATUS_COLORS[status]} />
       )}
     </Card>
