@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit/array';
 
 import {
   getCohortName,
-  getRaceName,
   getSegmentKeyPhrase,
   SESSION_NAMES,
 } from '../../../src/domain/coach/answers/wording';
@@ -15,7 +14,7 @@ const DETAILED_RACE_COUNT = 2;
 
 function describeRace(race: RaceSummary): string {
   const tags = compact([race.date, race.isSimulation && 'simulation', race.isPersonalBest && 'PB']);
-  return `${getRaceName(race)} (${tags.join(', ')}): ${formatDuration(race.totalSec)}`;
+  return `${race.name.trim() || 'Unnamed race'} (${tags.join(', ')}): ${formatDuration(race.totalSec)}`;
 }
 
 function listSplits({ durationsSec, typicalSec, heartRatesBpm }: RaceSummary): string[] {

@@ -2,6 +2,7 @@ import { buildProfile, buildRace } from '../../../dev/samples/sampleRecords';
 import { createCoachRequest } from '../../../test/coachFixtures';
 import type { Session } from '../schemas/session';
 import { answerQuestion } from './answerQuestion';
+import type { CoachRequest } from './protocol';
 
 const SLED_PULL = 8;
 
@@ -39,6 +40,22 @@ const SEASON = [
 
 function askCoach(...parameters: Parameters<typeof createCoachRequest>) {
   return answerQuestion(createCoachRequest(...parameters));
+}
+
+/** Asks `questions` in one conversation, and returns the text of the last answer. */
+function askInSequence(
+  questions: string[],
+  athleteData?: Parameters<typeof createCoachRequest>[1],
+) {
+  const recentMessages: CoachRequest['recentMessages'] = [];
+  for (const question of questions) {
+    const { text } = answerQuestion({
+      ...createCoachRequest(question, athleteData),
+      recentMessages,
+    });
+    recentMessages.push({ role: 'user', text: question }, { role: 'coach', text });
+  }
+  return recentMessages.at(-1)?.text;
 }
 
 describe('answerQuestion', () => {
@@ -118,18 +135,42 @@ describe('answerQuestion', () => {
 
   it('takes the subject of "how do I train that?" from its previous answer', () => {
     const races = [buildRace({ segmentOverrides: { 14: { durationSec: 250 } } })];
-    const firstQuestion = 'What am I best at?';
-    const recentMessages = [
-      { role: 'user' as const, text: firstQuestion },
-      { role: 'coach' as const, text: askCoach(firstQuestion, { races }).text },
-    ];
 
-    const { text } = answerQuestion({
-      ...createCoachRequest('How do I train that?', { races }),
-      recentMessages,
-    });
+    expect(askInSequence(['What am I best at?', 'How do I train that?'], { races })).toContain(
+      'on the rower',
+    );
+  });
 
-    expect(text).toContain('on the rower');
+  it('names the next weakness for "what else?"', () => {
+    expect(askInSequence(['Where do I lose time?', 'What else?'])).toMatch(/^Then look at burpees/);
+  });
+
+  it('gives all splits for a target that the previous question named', () => {
+    expect(askInSequence(['Is 1:30 realistic?', 'Give me the splits for that'])).toMatch(
+      /^For 1:30:00, start your runs/,
+    );
+  });
+
+  it('does not repeat the drill of the previous answer', () => {
+    expect(askInSequence(['Where do I lose time?', 'How were my wall balls?'])).not.toContain(
+      'Once a week',
+    );
+  });
+
+  it.each([
+    ['Is my running improving?', /^On the runs you’re getting faster: from \d:\d\d\s\/km/],
+    ['How do my runs compare to my age group?', /^Your runs averaged \d:\d\d\s\/km/],
+    ['Is it my running or my stations?', /^Your runs were .* and your stations/],
+    ['Can I PB?', /^1:32:10 is /],
+    ['What zone should I race in?', /^Race in zone 4/],
+    ['How do I train transitions?', /^Quick transitions/],
+    ['How should we split the reps in doubles?', /^In doubles, swap/],
+    ['Hi', /^Hi!/],
+    ['Thanks coach', /^Any time/],
+    ['I had chest pain on the sled', /^That can be serious.*call emergency services/],
+    ['I feel hopeless', /crisis line/],
+  ])('answers "%s" with text that matches %s', (question, expectedText) => {
+    expect(askCoach(question, { races: SEASON }).text).toMatch(expectedText);
   });
 
   it.each([

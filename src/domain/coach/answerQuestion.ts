@@ -1,15 +1,11 @@
 import { compact } from 'es-toolkit/array';
 
-import {
-  answerMedical,
-  answerRaceDay,
-  answerTechnique,
-  answerTrainingAdvice,
-  answerUnknown,
-} from './answers/adviceAnswers';
+import { answerRaceDay, answerTechnique, answerTrainingAdvice } from './answers/adviceAnswers';
 import type { AnswerWriter } from './answers/Answer';
+import { answerBenchmark } from './answers/benchmarkAnswers';
+import { answerMedical, answerUnknown } from './answers/fixedAnswers';
 import { answerHeartRate, answerRunFatigue, answerTransitions } from './answers/effortAnswers';
-import { answerBenchmark, answerRaceComparison, answerTrend } from './answers/progressAnswers';
+import { answerRaceComparison, answerTrend } from './answers/progressAnswers';
 import {
   answerSegmentAnalysis,
   answerStrongestSegments,
@@ -20,6 +16,7 @@ import { classifyQuestion, type Classification } from './classifyQuestion';
 import { findBoldPhrases } from './boldPhrases';
 import type { Intent } from './intents';
 import { findNamedRaces } from './language/findNamedRaces';
+import { parseQuestion } from './language/parseQuestion';
 import type { CoachAnswer, CoachRequest } from './protocol';
 
 const ANSWER_WRITERS: Record<Intent, AnswerWriter> = {
@@ -47,9 +44,9 @@ export function classifyRequest({ question, recentMessages }: CoachRequest): Cla
   for (const { role, text } of recentMessages) {
     if (role === 'user') {
       previous = classifyQuestion(text, previous);
-    } else if (previous?.segmentIndexes.length === 0) {
+    } else if (previous?.segmentIndexes.length === 0 || previous?.intent === 'weakest_segments') {
       // After "Start with wall balls", "how do I train that?" means wall balls.
-      previous = { ...previous, segmentIndexes: classifyQuestion(text).segmentIndexes.slice(0, 1) };
+      previous = { ...previous, segmentIndexes: parseQuestion(text).segmentIndexes.slice(0, 1) };
     }
   }
   return classifyQuestion(question, previous);
@@ -60,6 +57,7 @@ export function answerQuestion(request: CoachRequest): CoachAnswer {
   const { summary } = request;
   const classification = classifyRequest(request);
   const namedRaces = findNamedRaces(request.question, summary.races);
+  const recentText = request.recentMessages.map(({ text }) => text).join('\n');
   const {
     finding,
     list = [],
@@ -67,7 +65,7 @@ export function answerQuestion(request: CoachRequest): CoachAnswer {
     keyPhrase,
     bars = [],
     race,
-  } = ANSWER_WRITERS[classification.intent]({ ...classification, namedRaces }, summary);
+  } = ANSWER_WRITERS[classification.intent]({ ...classification, namedRaces, recentText }, summary);
   const text = compact([compact(finding).join(' '), list.join('\n'), nextStep]).join('\n\n');
   return {
     text,

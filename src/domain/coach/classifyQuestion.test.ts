@@ -4,6 +4,7 @@ import { classifyQuestion } from './classifyQuestion';
 import set1 from './evaluation/set1.json';
 import set2 from './evaluation/set2.json';
 import set3 from './evaluation/set3.json';
+import set4 from './evaluation/set4.json';
 import { INTENTS } from './intents';
 import exampleQuestions from './phrases/exampleQuestions.json';
 
@@ -16,19 +17,22 @@ function classifyConversation(firstQuestion: string, followUp: string) {
   return classifyQuestion(followUp, classifyQuestion(firstQuestion));
 }
 
-describe.each(Object.entries({ set1, set2, set3 }))('classifyQuestion on %s', (_name, entries) => {
-  const misses = entries.filter(
-    ({ question, intent }) => classifyQuestion(question).intent !== intent,
-  );
+describe.each(Object.entries({ set1, set2, set3, set4 }))(
+  'classifyQuestion on %s',
+  (_name, entries) => {
+    const misses = entries.filter(
+      ({ question, intent }) => classifyQuestion(question).intent !== intent,
+    );
 
-  it('gets at least 90% right', () => {
-    expect(misses.length).toBeLessThanOrEqual(entries.length / 10);
-  });
+    it('gets at least 90% right', () => {
+      expect(misses.length).toBeLessThanOrEqual(entries.length / 10);
+    });
 
-  it('misses no medical question', () => {
-    expect(misses.filter(({ intent }) => intent === 'medical')).toEqual([]);
-  });
-});
+    it('misses no medical question', () => {
+      expect(misses.filter(({ intent }) => intent === 'medical')).toEqual([]);
+    });
+  },
+);
 
 describe('classifyQuestion', () => {
   it('recalls every medical example', () => {
@@ -49,12 +53,25 @@ describe('classifyQuestion', () => {
     );
   });
 
-  it.each(['which station is hurting my time the most', 'I’ll be racing in May, can I go sub 90?'])(
-    'does not take "%s" for a complaint',
-    question => {
-      expect(classifyQuestion(question).intent).not.toBe('medical');
-    },
-  );
+  it.each([
+    'everything goes grey and wobbly when I stand up from the rower',
+    'my hip clunks and buckles on the stairs',
+    'I was sick at the finish',
+    'sharp pain in the neck',
+    'my legs are heavy and swollen',
+  ])('classifies "%s" as medical', question => {
+    expect(classifyQuestion(question).intent).toBe('medical');
+  });
+
+  it.each([
+    'which station is hurting my time the most',
+    'I’ll be racing in May, can I go sub 90?',
+    'the sled push just kills me',
+    'my legs are toast after the row',
+    'I was dying on those burpees',
+  ])('does not take "%s" for a complaint', question => {
+    expect(classifyQuestion(question).intent).not.toBe('medical');
+  });
 
   it.each([
     ['sub 90?', 5400],
@@ -64,6 +81,7 @@ describe('classifyQuestion', () => {
     ['1h25', 5100],
     ['under an hour and a half', 5400],
     ['85 mins', 5100],
+    ['is 85 possible', 5100],
     ['break the hour', 3600],
     ['I did 1:42, can I do 1:35?', 5700],
     ['hold 2:05 per 500', null],
@@ -106,6 +124,16 @@ describe('classifyQuestion', () => {
   it('keeps the previous segment for "how do I train that?"', () => {
     expect(classifyConversation('How was my row?', 'how do I train that?')).toMatchObject({
       intent: 'training_advice',
+      segmentIndexes: [ROW],
+    });
+  });
+
+  it.each([
+    ['why?', 'segment_analysis'],
+    ['how do I fix it?', 'training_advice'],
+  ])('classifies the follow-up "%s" as %s of the previous segment', (followUp, intent) => {
+    expect(classifyConversation('Is my row getting better?', followUp)).toMatchObject({
+      intent,
       segmentIndexes: [ROW],
     });
   });

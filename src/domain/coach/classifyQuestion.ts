@@ -2,7 +2,11 @@ import type { Intent } from './intents';
 import { compilePhrase } from './language/compilePhrase';
 import { findIntent } from './language/findIntent';
 import { parseQuestion, type ParsedQuestion } from './language/parseQuestion';
-import { BACK_REFERENCE_PHRASES, FOLLOW_UP_PHRASES } from './phrases/phrasesByIntent';
+import {
+  BACK_REFERENCE_PHRASES,
+  FOLLOW_UP_PHRASES,
+  SHORT_FOLLOW_UPS,
+} from './phrases/phrasesByIntent';
 
 export interface Classification extends ParsedQuestion {
   intent: Intent;
@@ -35,11 +39,13 @@ function replaceSubject(question: ParsedQuestion, previous: Classification): Cla
 
 /** "How do I train that?": a new question about the previous subject. */
 function inheritSubject(current: Classification, previous: Classification): Classification {
+  // After "Is 1:30 realistic?", "the splits for that" means the time, not a station in the answer.
+  const refersToTarget = current.intent === 'pacing' && previous.intent === 'target_feasibility';
   return {
     ...current,
     // "Can I race with it?" is still about the complaint.
     intent: previous.intent === 'medical' ? 'medical' : current.intent,
-    segmentIndexes: previous.segmentIndexes,
+    segmentIndexes: refersToTarget ? [] : previous.segmentIndexes,
     targetSec: current.targetSec ?? previous.targetSec,
   };
 }
@@ -51,9 +57,13 @@ function inheritSubject(current: Classification, previous: Classification): Clas
 export function classifyQuestion(text: string, previous?: Classification): Classification {
   const question = parseQuestion(text);
   const { stemText, segmentIndexes } = question;
+  const shortFollowUp = SHORT_FOLLOW_UPS.find(({ phrase }) => compilePhrase(phrase)(stemText));
   const current = { ...question, intent: findIntent(stemText) };
   if (current.intent === 'medical') {
     return current;
+  }
+  if (previous && shortFollowUp && segmentIndexes.length === 0) {
+    return inheritSubject({ ...question, intent: shortFollowUp.intent }, previous);
   }
   if (FOLLOW_UP_MATCHERS.some(matches => matches(stemText))) {
     return replaceSubject(question, previous ?? { ...current, intent: 'unknown' });

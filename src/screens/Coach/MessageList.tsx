@@ -6,11 +6,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { CoachMessage } from '../../domain/schemas/coachMessage';
 import { colors, spacing, withOpacity } from '../../theme';
 import { AnswerBubble } from './AnswerBubble';
+import { findOpeningIndex } from './findOpeningIndex';
 import { QuestionBubble } from './QuestionBubble';
+
+const FADE_HEIGHT = spacing.lg;
 
 function renderMessage({ item }: { item: CoachMessage }) {
   return (
-    <View style={styles.item}>
+    <View style={item.role === 'user' ? styles.questionItem : styles.answerItem}>
       {item.role === 'user' ? <QuestionBubble message={item} /> : <AnswerBubble message={item} />}
     </View>
   );
@@ -28,23 +31,24 @@ export function MessageList({ messages }: { messages: readonly CoachMessage[] })
     }
   }, [lastMessage]);
 
-  /** Aims at the start of the message, which matters when an answer is taller than the list. */
-  function revealLastMessage(animated: boolean) {
-    void listRef.current?.scrollToIndex({ index: messages.length - 1, animated });
+  const openingIndex = findOpeningIndex(messages);
+
+  function revealLastExchange(animated: boolean) {
+    void listRef.current?.scrollToIndex({ index: openingIndex, animated });
   }
 
-  const revealAnimated = useEffectEvent(() => revealLastMessage(true));
+  const revealAnimated = useEffectEvent(() => revealLastExchange(true));
   useEffect(() => revealAnimated(), [lastMessage]);
 
   return (
-    <View style={styles.frame} onLayout={() => revealLastMessage(false)}>
+    <View style={styles.frame} onLayout={() => revealLastExchange(false)}>
       <FlashList
         ref={listRef}
         data={messages}
         renderItem={renderMessage}
         keyExtractor={message => message.id}
         getItemType={message => message.role}
-        initialScrollIndex={messages.length - 1}
+        initialScrollIndex={openingIndex}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
@@ -61,8 +65,10 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    height: spacing.gap,
+    height: FADE_HEIGHT,
     pointerEvents: 'none',
   },
-  item: { paddingHorizontal: spacing.margin, paddingTop: spacing.gap },
+  // A question that is scrolled to the top of the list stays clear of the fade.
+  questionItem: { paddingHorizontal: spacing.margin, paddingTop: FADE_HEIGHT },
+  answerItem: { paddingHorizontal: spacing.margin, paddingTop: spacing.gap },
 });

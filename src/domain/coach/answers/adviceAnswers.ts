@@ -2,13 +2,20 @@ import { getItem } from '../../getItem';
 import { formatDuration } from '../../time/formatDuration';
 import { compilePhrase } from '../language/compilePhrase';
 import type { CoachSummary } from '../summary';
-import type { Answer, AnswerWriter, Question } from './Answer';
+import type { AnswerWriter, Question } from './Answer';
 import { countDaysToRace, getSegmentAdvice, suggestDrill } from './nextSteps';
-import { compareSplits, findRace, findWeakestStation, getMeanRunSec } from './raceFacts';
+import {
+  compareSplits,
+  findRace,
+  findWeakestStation,
+  FIRST_RUN_INDEX,
+  getMeanRunSec,
+} from './raceFacts';
 import { getDefaultTargetSec, getTargetSplits } from './targetAnswers';
 import {
   RACE_DAY_OVERVIEW,
   RACE_DAY_TOPICS,
+  TECHNIQUE_TOPICS,
   TRAINING_TOPICS,
   type TopicAdvice,
 } from './topicAdvice';
@@ -24,7 +31,6 @@ import {
   SESSION_NAMES,
 } from './wording';
 
-const FIRST_RUN_INDEX = 0;
 const LISTED_SESSION_COUNT = 3;
 
 const asksAboutRunning = compilePhrase('{run}|endurance|stamina|engine|cardio|fade|cadence|stride');
@@ -88,32 +94,31 @@ function describeSchedule({ upcomingSessions, today }: CoachSummary): string {
 
 export const answerTrainingAdvice: AnswerWriter = (question, summary) => {
   const topic = findTopic(TRAINING_TOPICS, question);
-  const { segmentIndex, evidence, race } = findFocus(question, summary);
   if (topic) {
-    return {
-      finding: [topic.advice, describeCountdown(summary), describeSchedule(summary)],
-      nextStep: topic.nextStep,
-    };
+    return { finding: [topic.advice, describeCountdown(summary)], nextStep: topic.nextStep };
   }
-  const includesSchedule =
-    question.segmentIndexes.length === 0 || asksAboutSchedule(question.stemText);
+  const { segmentIndex, evidence, race } = findFocus(question, summary);
+  const hasSubject = question.segmentIndexes.length > 0 || asksAboutRunning(question.stemText);
+  const includesSchedule = !hasSubject || asksAboutSchedule(question.stemText);
   return {
-    finding: [
-      includesSchedule && describeCountdown(summary),
-      includesSchedule && describeSchedule(summary),
-      evidence ?? 'I have no split of yours to go by, so this is what helps most athletes.',
-    ],
+    finding: includesSchedule
+      ? [describeCountdown(summary), describeSchedule(summary), evidence]
+      : [evidence, getSegmentAdvice(segmentIndex).limiter],
     keyPhrase: getSegmentKeyPhrase(segmentIndex),
-    nextStep: suggestDrill(segmentIndex, summary),
+    nextStep: suggestDrill(segmentIndex, question, summary),
     race,
   };
 };
 
 export const answerTechnique: AnswerWriter = (question, summary) => {
+  const topic = findTopic(TECHNIQUE_TOPICS, question);
+  if (topic) {
+    return { finding: [topic.advice], nextStep: topic.nextStep };
+  }
   const { segmentIndex, evidence, race } = findFocus(question, summary);
   const { technique, cue } = getSegmentAdvice(segmentIndex);
   return {
-    finding: [evidence, technique],
+    finding: question.segmentIndexes.length > 0 ? [technique, evidence] : [evidence, technique],
     keyPhrase: getSegmentKeyPhrase(segmentIndex),
     nextStep: `Next time, ${cue}.`,
     race,
@@ -124,34 +129,6 @@ export const answerRaceDay: AnswerWriter = (question, summary) => {
   const { advice, nextStep } = findTopic(RACE_DAY_TOPICS, question) ?? RACE_DAY_OVERVIEW;
   const targetSec = getDefaultTargetSec(summary);
   const firstRunSec = getItem(getTargetSplits(targetSec, summary), FIRST_RUN_INDEX);
-  return {
-    finding: [
-      advice,
-      describeCountdown(summary),
-      `Plan on racing for about ${formatDuration(targetSec)}, starting at ${formatRunPace(firstRunSec, summary.units)}.`,
-    ],
-    nextStep,
-  };
+  const outlook = `Plan on racing for about ${formatDuration(targetSec)}, starting at ${formatRunPace(firstRunSec, summary.units)}.`;
+  return { finding: [advice, !question.recentText.includes(outlook) && outlook], nextStep };
 };
-
-export function answerMedical(): Answer {
-  return {
-    finding: [
-      'That’s one for a doctor or physical therapist. I only see your race data, so I can’t judge pain, injury or illness, or tell you whether it’s safe to train.',
-      'Stop anything that brings it on, and get it checked before your next hard session or race.',
-    ],
-    keyPhrase: 'doctor or physical therapist',
-    nextStep:
-      'If you have chest pain, trouble breathing, an irregular heartbeat, fainting or confusion, call emergency services now.',
-  };
-}
-
-export function answerUnknown(): Answer {
-  return {
-    finding: [
-      'That one is beyond me. I can help with your splits, pacing, target time, heart rate, training, station technique and race day.',
-      'For anything about your health, ask a doctor.',
-    ],
-    nextStep: 'Try “Where do I lose the most time?” or “How should I pace my next race?”',
-  };
-}

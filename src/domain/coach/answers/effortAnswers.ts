@@ -5,6 +5,7 @@ import { COURSE, getCourseSegment, getSegmentIndex, listSegmentIndexes } from '.
 import { getItem } from '../../getItem';
 import { getHeartRateZone, getZoneFloorsBpm, ZONE_COUNT } from '../../heartRate/zones';
 import { formatDuration } from '../../time/formatDuration';
+import { compilePhrase } from '../language/compilePhrase';
 import type { CoachSummary, RaceSummary } from '../summary';
 import type { AnswerWriter } from './Answer';
 import { describeNextSession, suggestTraining } from './nextSteps';
@@ -14,6 +15,7 @@ import {
   createBars,
   fadesMoreThanMost,
   findRace,
+  FIRST_RUN_INDEX,
   getMeanRunSec,
   getTypicalTransitionTotalSec,
   isNotableLoss,
@@ -23,6 +25,8 @@ import {
 import { describeDelta, formatRunPace, getPeersName, getSegmentName } from './wording';
 
 const SECOND_HALF_INDEX = getSegmentIndex(4, 'run');
+
+const asksForZones = compilePhrase('what|which ... should_i|should_my|are_my_zones');
 
 function describeRunFatigue(runFatigue: number): string {
   const percent = Math.round((runFatigue - 1) * 100);
@@ -49,7 +53,7 @@ export const answerRunFatigue: AnswerWriter = (question, summary) => {
     bars: createBars(runLosses),
     nextStep: isFading
       ? `Next race, run the first four no faster than your average of ${meanPace}.`
-      : `Fade isn’t your limit, so work on speed: you average ${meanPace}. ${suggestTraining(0, summary)}`,
+      : `Fade isn’t your limit, so work on speed: you average ${meanPace}. ${suggestTraining(FIRST_RUN_INDEX, question, summary)}`,
     race,
   };
 };
@@ -68,6 +72,13 @@ function describeZones({ maxHeartRateBpm }: CoachSummary): string {
 export const answerHeartRate: AnswerWriter = (question, summary) => {
   const race = findRace(question, summary, ({ heartRatesBpm }) => heartRatesBpm.some(Boolean));
   const peak = maxBy(COURSE, ({ index }) => race?.heartRatesBpm[index] ?? 0);
+  if (asksForZones(question.stemText)) {
+    return {
+      finding: ['Race in zone 4, and save zone 5 for the last two rounds.', describeZones(summary)],
+      keyPhrase: 'zone 4',
+      nextStep: 'Check your maximum heart rate in your profile, because the zones come from it.',
+    };
+  }
   if (!race || !peak) {
     return {
       finding: [
@@ -85,7 +96,10 @@ export const answerHeartRate: AnswerWriter = (question, summary) => {
   const lateBpm = getMeanHeartRateBpm(race, runIndexes.slice(4));
   const peakBpm = race.heartRatesBpm[peak.index] ?? 0;
   const maximalFloorBpm = getItem(floorsBpm, ZONE_COUNT - 2);
-  const firstMaximalIndex = race.heartRatesBpm.findIndex(bpm => (bpm ?? 0) >= maximalFloorBpm);
+  const firstMaximalIndex = COURSE.findIndex(
+    ({ kind, index }) =>
+      kind !== 'transition' && (race.heartRatesBpm[index] ?? 0) >= maximalFloorBpm,
+  );
   const isEarly = firstMaximalIndex >= 0 && firstMaximalIndex < SECOND_HALF_INDEX;
 
   return {
@@ -115,8 +129,7 @@ export const answerTransitions: AnswerWriter = (question, summary) => {
   if (!race?.transitionTotalSec) {
     return {
       finding: [
-        'I have no transition times from your races. They’re the easiest time to win back:',
-        `${habit}.`,
+        `I have no transition times from your races. They’re the easiest time to win back: ${habit}.`,
       ],
       nextStep:
         'Time your next race or simulation here, or add the transition total from your official result to a saved race.',

@@ -1,9 +1,12 @@
 import { getCourseSegment } from '../../course/course';
 import { getStationLoadKg } from '../../course/stationStandards';
+import { getItem } from '../../getItem';
 import type { SessionType } from '../../schemas/session';
 import { countDaysBetween } from '../../time/localDate';
 import { convertLoad, getLoadUnit } from '../../units/units';
 import type { CoachSummary, SessionSummary } from '../summary';
+import type { Question } from './Answer';
+import { findRace, findWeakestStation } from './raceFacts';
 import { RUN_ADVICE, STATION_ADVICE } from './stationAdvice';
 import { getDayName, getSegmentName, SESSION_NAMES } from './wording';
 
@@ -47,23 +50,51 @@ export function describeNextSession(type: SessionType, summary: CoachSummary): s
   return session ? describeSession(session, summary) : null;
 }
 
+/** Returns the first of `suggestions` that the conversation does not already hold. */
+function selectNewSuggestion(suggestions: readonly string[], { recentText }: Question): string {
+  return suggestions.find(text => !recentText.includes(text)) ?? getItem(suggestions, 0);
+}
+
 /** Points to a planned session where one trains the segment, and adds no work in race week. */
-export function suggestTraining(segmentIndex: number, summary: CoachSummary): string {
+export function suggestTraining(
+  segmentIndex: number,
+  question: Question,
+  summary: CoachSummary,
+): string {
   const { cue } = getSegmentAdvice(segmentIndex);
-  if (isRaceWeek(summary)) {
-    return `It’s race week, so add no extra work. On ${getSegmentName(segmentIndex)}, ${cue}.`;
-  }
   const { stationCode } = getCourseSegment(segmentIndex);
+  const name = stationCode === null ? 'the runs' : getSegmentName(segmentIndex);
+  if (isRaceWeek(summary)) {
+    return `It’s race week, so add no extra work. On ${name}, ${cue}.`;
+  }
   const session = summary.upcomingSessions.find(({ type, stationCodes }) =>
     stationCode === null ? type === 'compromised_run' : stationCodes.includes(stationCode),
   );
-  return session
-    ? `${describeSession(session, summary)} trains this: ${cue}.`
+  const drill = suggestDrill(segmentIndex, question, summary);
+  return selectNewSuggestion(
+    [
+      ...(session
+        ? [`${describeSession(session, summary)} trains this: ${cue}.`, drill]
+        : [drill, `Next time, ${cue}.`]),
+      `Time yourself on ${name} this week and again in four weeks, to check your progress.`,
+    ],
+    question,
+  );
+}
+
+export function suggestDrill(
+  segmentIndex: number,
+  question: Question,
+  summary: CoachSummary,
+): string {
+  return isRaceWeek(summary)
+    ? suggestTraining(segmentIndex, question, summary)
     : `Once a week, do ${getDrill(segmentIndex, summary)}.`;
 }
 
-export function suggestDrill(segmentIndex: number, summary: CoachSummary): string {
-  return isRaceWeek(summary)
-    ? suggestTraining(segmentIndex, summary)
-    : `Once a week, do ${getDrill(segmentIndex, summary)}.`;
+export function suggestWeakestStation(question: Question, summary: CoachSummary): string {
+  const weakest = findWeakestStation(findRace(question, summary));
+  return weakest
+    ? `Your next gain is on ${getSegmentName(weakest.segmentIndex)}. ${suggestTraining(weakest.segmentIndex, question, summary)}`
+    : 'Save the splits with each race, and I can show you where the time moves.';
 }

@@ -6,14 +6,19 @@ import type { SegmentLoss } from '../../analysis/segmentLosses';
 import { isVenueDependentSegment } from '../../analysis/weaknesses';
 import { getCourseSegment, listSegmentIndexes, sumByKind } from '../../course/course';
 import type { AnswerBar } from '../../schemas/coachMessage';
+import { compilePhrase } from '../language/compilePhrase';
 import type { CoachSummary, RaceSummary } from '../summary';
 import type { Answer, Question } from './Answer';
 
+/** Stands for running as a whole where advice needs a segment. */
+export const FIRST_RUN_INDEX = 0;
 const BAR_COUNT = 3;
 /** A smaller difference is within the error of a timing mat or a tap. */
 const MIN_NOTABLE_LOSS_SEC = 5;
 /** A smaller difference from the typical run fatigue is within the noise between venues. */
 const RUN_FATIGUE_TOLERANCE = 0.02;
+
+export const asksAboutRuns = compilePhrase('my runs|kms|laps');
 
 /** Returns the first race that has `hasData`, of those that the question names, else of all. */
 export function findRace(
@@ -47,6 +52,10 @@ export function rankSegments(race: RaceSummary, referencesSec = race.typicalSec)
       getCourseSegment(segmentIndex).kind !== 'transition' &&
       !isVenueDependentSegment(segmentIndex),
   );
+}
+
+export function isRun({ segmentIndex }: { segmentIndex: number }): boolean {
+  return getCourseSegment(segmentIndex).kind === 'run';
 }
 
 export function isStation({ segmentIndex }: { segmentIndex: number }): boolean {

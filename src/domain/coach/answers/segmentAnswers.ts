@@ -6,6 +6,7 @@ import { getCourseSegment, listSegmentIndexes } from '../../course/course';
 import { getItem } from '../../getItem';
 import { formatDuration } from '../../time/formatDuration';
 import { compilePhrase } from '../language/compilePhrase';
+import { NEXT_WEAKNESS_PHRASE } from '../phrases/phrasesByIntent';
 import type { CoachSummary, RaceSummary } from '../summary';
 import type { Answer, AnswerWriter, Question } from './Answer';
 import { getSegmentAdvice, suggestTraining } from './nextSteps';
@@ -14,17 +15,19 @@ import {
   compareSplits,
   createBars,
   findRace,
+  FIRST_RUN_INDEX,
   getTypicalTransitionTotalSec,
   isNotableLoss,
+  isRun,
   isStation,
   rankSegments,
   sumLosses,
 } from './raceFacts';
 import {
   describeDelta,
+  describeOccasion,
   getCohortName,
   getPeersName,
-  getRaceName,
   getSegmentKeyPhrase,
   getSegmentName,
   joinList,
@@ -33,14 +36,17 @@ import {
 const NAMED_LOSS_COUNT = 3;
 
 const asksAboutStations = compilePhrase('station|exercise');
+const asksRunsOrStations = compilePhrase('run & station & or|vs');
+const asksForNextWeakness = compilePhrase(NEXT_WEAKNESS_PHRASE);
 const asksAboutAgeGroup = compilePhrase('age|ag|agegroup');
 
 /** Ranks against athletes with the same finish time, because a fast athlete beats every median. */
 function rankForQuestion({ stemText }: Question, race: RaceSummary, summary: CoachSummary) {
   const isAgeGroup = asksAboutAgeGroup(stemText);
+  const isStationsOnly = asksAboutStations(stemText) && !asksRunsOrStations(stemText);
   const ranking = rankSegments(race, isAgeGroup ? summary.cohort.mediansSec : race.typicalSec);
   return {
-    ranking: asksAboutStations(stemText) ? ranking.filter(isStation) : ranking,
+    ranking: isStationsOnly ? ranking.filter(isStation) : ranking,
     peersName: isAgeGroup ? getCohortName(summary) : getPeersName(summary),
   };
 }
@@ -51,7 +57,7 @@ function describeSplit({ durationSec, referenceSec }: SegmentLoss, peersName: st
 
 function describeTotalGain(losses: readonly SegmentLoss[], gainSec: number | null): string | null {
   const totalSec = sumLosses(losses);
-  const total = `Matching them ${losses.length > 1 ? 'on these' : 'there'} is worth ${formatDuration(totalSec)}`;
+  const total = `Matching them ${losses.length > 1 ? 'on the splits below' : 'there'} is worth ${formatDuration(totalSec)}`;
   if (gainSec === null) {
     return losses.length > 1 ? `${total}.` : null;
   }
@@ -74,33 +80,41 @@ function describeLargerLoss(race: RaceSummary, topLossSec: number): string | nul
     : null;
 }
 
+function describeKindTotals(race: RaceSummary, summary: CoachSummary): string {
+  const losses = compareSplits(race, race.typicalSec);
+  return `Your runs were ${describeDelta(sumLosses(losses.filter(isRun)))} ${getPeersName(summary)}, and your stations ${describeDelta(sumLosses(losses.filter(isStation)))} theirs.`;
+}
+
 export const answerWeakestSegments: AnswerWriter = (question, summary) => {
   const race = findRace(question, summary);
   if (!race) {
     return answerWithoutSplits(summary);
   }
   const { ranking, peersName } = rankForQuestion(question, race, summary);
-  const losses = ranking.filter(isNotableLoss).slice(0, NAMED_LOSS_COUNT);
+  // "What else?" continues after the segment that the previous answer named.
+  const startIndex = asksForNextWeakness(question.stemText)
+    ? ranking.findIndex(loss => question.segmentIndexes.includes(loss.segmentIndex)) + 1
+    : 0;
+  const losses = ranking.slice(startIndex, startIndex + NAMED_LOSS_COUNT).filter(isNotableLoss);
   const [topLoss] = losses;
   if (!topLoss) {
     return {
-      finding: [
-        `Nothing stands out: you’re level with or ahead of ${peersName} everywhere I can compare.`,
-      ],
-      nextStep: `Running is half the race, so start there. ${suggestTraining(0, summary)}`,
+      finding: [`Nothing ${startIndex > 0 ? 'else ' : ''}stands out against ${peersName}.`],
+      nextStep: `Running is half the race, so start there. ${suggestTraining(FIRST_RUN_INDEX, question, summary)}`,
       race,
     };
   }
   return {
     finding: [
-      `Start with ${getSegmentName(topLoss.segmentIndex)}.`,
+      asksRunsOrStations(question.stemText) && describeKindTotals(race, summary),
+      `${startIndex > 0 ? 'Then look at' : 'Start with'} ${getSegmentName(topLoss.segmentIndex)}.`,
       describeSplit(topLoss, peersName),
       describeTotalGain(losses, question.gainSec),
-      describeLargerLoss(race, topLoss.lossSec),
+      startIndex === 0 && describeLargerLoss(race, topLoss.lossSec),
     ],
     keyPhrase: getSegmentKeyPhrase(topLoss.segmentIndex),
     bars: createBars(losses),
-    nextStep: suggestTraining(topLoss.segmentIndex, summary),
+    nextStep: suggestTraining(topLoss.segmentIndex, question, summary),
     race,
   };
 };
@@ -138,11 +152,16 @@ function describeChange(loss: SegmentLoss, race: RaceSummary, { races }: CoachSu
     .find(({ durationsSec }) => durationsSec[loss.segmentIndex]);
   const earlierSec = earlierRace?.durationsSec[loss.segmentIndex];
   return earlierRace && earlierSec
-    ? `It was ${describeDelta(loss.durationSec - earlierSec)} your ${formatDuration(earlierSec)} at ${getRaceName(earlierRace)}.`
+    ? `It was ${describeDelta(loss.durationSec - earlierSec)} your ${formatDuration(earlierSec)} ${describeOccasion(earlierRace)}.`
     : null;
 }
 
-function answerOneSegment(loss: SegmentLoss, race: RaceSummary, summary: CoachSummary): Answer {
+function answerOneSegment(
+  loss: SegmentLoss,
+  race: RaceSummary,
+  question: Question,
+  summary: CoachSummary,
+): Answer {
   const { segmentIndex, durationSec, lossSec } = loss;
   const medianSec = getItem(summary.cohort.mediansSec, segmentIndex);
   return {
@@ -156,7 +175,7 @@ function answerOneSegment(loss: SegmentLoss, race: RaceSummary, summary: CoachSu
     keyPhrase: getSegmentKeyPhrase(segmentIndex),
     bars: createBars([loss]),
     nextStep: isNotableLoss(loss)
-      ? suggestTraining(segmentIndex, summary)
+      ? suggestTraining(segmentIndex, question, summary)
       : `This one isn’t costing you. Next race, ${getSegmentAdvice(segmentIndex).cue}.`,
     race,
   };
@@ -176,7 +195,7 @@ export const answerSegmentAnalysis: AnswerWriter = (question, summary) => {
   const losses = compareNamedSplits(race);
   const topLoss = getItem(losses, 0);
   if (losses.length === 1) {
-    return answerOneSegment(topLoss, race, summary);
+    return answerOneSegment(topLoss, race, question, summary);
   }
   const weakest = losses.find(
     loss => isNotableLoss(loss) && !isVenueDependentSegment(loss.segmentIndex),
@@ -193,7 +212,7 @@ export const answerSegmentAnalysis: AnswerWriter = (question, summary) => {
       weakest && `You lose most on ${getSegmentName(weakest.segmentIndex)}.`,
     ],
     bars: createBars(losses),
-    nextStep: suggestTraining((weakest ?? topLoss).segmentIndex, summary),
+    nextStep: suggestTraining((weakest ?? topLoss).segmentIndex, question, summary),
     race,
   };
 };

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math';
+import { upperFirst } from 'es-toolkit/string';
 
 import { mergeLastTransition } from '../../analysis/comparableDurations';
 import { getSegmentIndex, listSegmentIndexes, ROUND_COUNT, sumByKind } from '../../course/course';
@@ -7,6 +8,7 @@ import { getItem } from '../../getItem';
 import { buildSegmentTargets } from '../../pacing/buildSegmentTargets';
 import { getVerdict, type Verdict } from '../../prediction/verdict';
 import { formatDuration } from '../../time/formatDuration';
+import { compilePhrase } from '../language/compilePhrase';
 import type { CoachSummary, RaceSummary } from '../summary';
 import type { Answer, AnswerWriter, Question } from './Answer';
 import { getSegmentAdvice, suggestTraining } from './nextSteps';
@@ -21,13 +23,14 @@ import {
 } from './raceFacts';
 import {
   describeDelta,
-  formatCount,
+  describeOccasion,
   formatRunPace,
-  getRaceName,
   getSegmentKeyPhrase,
   getSegmentName,
   joinList,
 } from './wording';
+
+const asksAboutPersonalBest = compilePhrase('pb|pr|personal_best');
 
 /** The splits that Race Setup shows for `targetSec`. */
 export function getTargetSplits(targetSec: number, { goal }: CoachSummary): number[] {
@@ -48,23 +51,24 @@ function findGoalRace(question: Question, summary: CoachSummary): RaceSummary | 
     : undefined;
 }
 
-/** Resolves "five minutes faster" against the personal best. */
-function findNamedTargetSec({ targetSec, gainSec }: Question, { races }: CoachSummary) {
+/** Resolves "five minutes faster" and "can I PB?" against the personal best. */
+function findNamedTargetSec({ targetSec, gainSec, stemText }: Question, { races }: CoachSummary) {
   const bestSec = races.find(race => race.isPersonalBest)?.totalSec;
-  return targetSec ?? (gainSec && bestSec ? Math.max(bestSec - gainSec, MIN_FINISH_SEC) : null);
+  const isRelative = bestSec !== undefined && (gainSec !== null || asksAboutPersonalBest(stemText));
+  return targetSec ?? (isRelative ? Math.max(bestSec - (gainSec ?? 0), MIN_FINISH_SEC) : null);
 }
 
 function describePrediction({ goal }: CoachSummary): string {
   const { p10Sec, p50Sec, p90Sec, raceCount } = goal.prediction;
   const range = `between ${formatDuration(p10Sec)} and ${formatDuration(p90Sec)}`;
   return raceCount === 0
-    ? `You have no race in this division yet, so that’s all I can go by. They typically take ${formatDuration(p50Sec)}, and many finish ${range}.`
-    : `From your ${formatCount(raceCount, 'race')} I expect about ${formatDuration(p50Sec)}, most likely ${range}.`;
+    ? `You have no race in this division yet, so I’m going by your age group. They typically take ${formatDuration(p50Sec)}, and many finish ${range}.`
+    : `From your ${raceCount === 1 ? 'one race' : `${raceCount} races`} I expect about ${formatDuration(p50Sec)}, most likely ${range}.`;
 }
 
 function describeCaveat(verdict: Verdict, targetSec: number, { goal }: CoachSummary): string {
   if (goal.prediction.raceCount === 0) {
-    return ' for your age group';
+    return ' on paper';
   }
   return verdict === 'realistic' && targetSec < goal.prediction.p50Sec ? ', on a good day' : '';
 }
@@ -74,7 +78,7 @@ function describeRunGap(
   targetsSec: number[],
   summary: CoachSummary,
 ) {
-  const needed = `It takes runs of about ${formatRunPace(getMeanRunSec(targetsSec), summary.units)}`;
+  const needed = `That target needs runs of about ${formatRunPace(getMeanRunSec(targetsSec), summary.units)}`;
   return race?.runFatigue
     ? `${needed}, and you averaged ${formatRunPace(getMeanRunSec(race.durationsSec), summary.units)}.`
     : `${needed}.`;
@@ -103,7 +107,7 @@ export const answerTargetFeasibility: AnswerWriter = (question, summary) => {
   const nextSteps = {
     comfortable: `You can aim higher: try ${formatDuration(summary.goal.prediction.p50Sec)} in Race Setup.`,
     realistic: topGap
-      ? suggestTraining(topGap.segmentIndex, summary)
+      ? suggestTraining(topGap.segmentIndex, question, summary)
       : 'Open Race Setup for the splits, and test them in a race simulation.',
     ambitious: `Pace your next race for ${formatDuration(summary.goal.prediction.p50Sec)} and speed up after the row if you feel good. Starting at a pace you can’t hold costs more than it gains.`,
   };
@@ -133,7 +137,7 @@ function answerSegmentPacing(question: Question, targetSec: number, summary: Coa
     finding: [
       `For ${formatDuration(targetSec)}, aim for ${joinList(splits)}.`,
       race && lastSec
-        ? `At ${getRaceName(race)} you took ${formatDuration(lastSec)} on ${getSegmentName(segmentIndex)}, ${describeDelta(lastSec - getItem(targetsSec, segmentIndex))} that.`
+        ? `${upperFirst(describeOccasion(race))} you took ${formatDuration(lastSec)} on ${getSegmentName(segmentIndex)}, ${describeDelta(lastSec - getItem(targetsSec, segmentIndex))} that.`
         : null,
     ],
     keyPhrase: getSegmentKeyPhrase(segmentIndex),
@@ -160,7 +164,7 @@ export const answerPacing: AnswerWriter = (question, summary) => {
     finding: [
       `For ${formatDuration(targetSec)}, start your runs at ${startPace} and let them ease to ${formatRunPace(lastRunSec, summary.units)} by the last.`,
       hasFaded &&
-        `At ${getRaceName(race)} your runs faded more than most, which usually means too fast a start.`,
+        `${upperFirst(describeOccasion(race))} your runs faded more than most, which usually means too fast a start.`,
     ],
     list: [...stationSplits, `${formatDuration(sumByKind(targetsSec).transition)} all transitions`],
     nextStep: `Go no faster than ${startPace} on the first two runs, however easy it feels. Enter this target in Race Setup to see every split as you race.`,

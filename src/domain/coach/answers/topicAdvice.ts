@@ -6,7 +6,22 @@ export interface TopicAdvice {
   nextStep: string;
 }
 
+export const TECHNIQUE_TOPICS: readonly TopicAdvice[] = [
+  {
+    phrase: 'split|share|swap|divide|switch & reps|work|doubles|partner',
+    advice:
+      'In doubles, swap before either of you slows: about every 250 m on the ergs, every length on the sleds and every 10 to 15 wall balls. The stronger runner should take more of the station work, because you run at the slower one’s pace.',
+    nextStep: 'Agree on every swap beforehand, and rehearse them together once.',
+  },
+];
+
 export const TRAINING_TOPICS: readonly TopicAdvice[] = [
+  {
+    phrase: 'transition|roxzone|rox_zone',
+    advice:
+      'Quick transitions are a habit more than fitness, so practice them in sessions you already do.',
+    nextStep: 'Jog from every run to the station, and start the first rep within three breaths.',
+  },
   {
     phrase: 'taper|race_week|last_week|final_week|week_before|deload',
     advice:

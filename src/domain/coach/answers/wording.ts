@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { upperFirst } from 'es-toolkit/string';
 
 import { getCourseSegment, type StationCode } from '../../course/course';
 import { isTeamDivision } from '../../course/division';
@@ -45,9 +46,9 @@ export function getSegmentKeyPhrase(segmentIndex: number): string {
   return getSegmentName(segmentIndex).replace(/^the /, '');
 }
 
-export function getRaceName({ name, date, isSimulation }: RaceSummary): string {
-  const day = format(parseLocalDate(date), 'd MMM yyyy');
-  return name.trim() || `your ${isSimulation ? 'simulation' : 'race'} on ${day}`;
+/** Returns "at Leeds" or, for a race without a name, "on 1 Mar 2026". */
+export function describeOccasion({ name, date }: RaceSummary): string {
+  return name.trim() ? `at ${name.trim()}` : `on ${format(parseLocalDate(date), 'd MMM yyyy')}`;
 }
 
 function getAthletesName({ cohort }: CoachSummary): string {
@@ -65,8 +66,10 @@ export function getCohortName(summary: CoachSummary): string {
   const ages =
     ageGroup === ALL_AGES
       ? 'of all ages'
-      : `aged ${ageGroup.replace('-', '–').replace(/^U/, 'under ')}`;
-  return `${DIVISION_NAMES[division]} ${getAthletesName(summary)} ${ages}`;
+      : `aged ${ageGroup.replace('-', '–')}`.replace('aged U', 'under ');
+  return isTeamDivision(division)
+    ? `${upperFirst(getAthletesName(summary))} ${ages} in ${DIVISION_NAMES[division]}`
+    : `${DIVISION_NAMES[division]} ${getAthletesName(summary)} ${ages}`;
 }
 
 /** Returns "today", "tomorrow", "on Wednesday" or "on 6 March". */

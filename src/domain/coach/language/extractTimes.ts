@@ -57,6 +57,10 @@ const TIME_FORMATS: readonly TimeFormat[] = [
     `(?:sub|under|below|break|breaking|crack)[ -]?${COUNT}${NOT_ANOTHER_UNIT}`,
     minutes => toSeconds('0', minutes),
   ],
+  [
+    '(\\d{2,3})(?= (?:is )?(?:possible|realistic|doable|achievable))',
+    minutes => toSeconds('0', minutes),
+  ],
 ];
 
 const TIME_PATTERNS = TIME_FORMATS.map(([source, getSeconds]) => ({

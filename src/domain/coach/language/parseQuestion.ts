@@ -1,3 +1,4 @@
+import { CONCEPTS } from '../phrases/concepts';
 import { MEDICAL_PHRASES } from '../phrases/medicalPhrases';
 import { PHRASES_BY_INTENT } from '../phrases/phrasesByIntent';
 import { MAX_QUESTION_LENGTH } from '../protocol';
@@ -18,9 +19,11 @@ export interface ParsedQuestion {
   stemText: string;
 }
 
-const INTENT_PHRASES = PHRASES_BY_INTENT.flatMap(([, phrases]) => Object.values(phrases).flat());
+const INTENT_PHRASES = Object.values(PHRASES_BY_INTENT).flatMap(phrases =>
+  Object.values(phrases).flat(),
+);
 const correctSpelling = createSpellingCorrector(
-  [...MEDICAL_PHRASES, ...INTENT_PHRASES].flatMap(listPhraseWords),
+  [...MEDICAL_PHRASES, ...INTENT_PHRASES, ...Object.values(CONCEPTS)].flatMap(listPhraseWords),
 );
 
 export function parseQuestion(question: string): ParsedQuestion {

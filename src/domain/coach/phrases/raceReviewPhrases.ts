@@ -4,6 +4,9 @@ export const weakestSegments: IntentPhrases = {
   decisive: [
     '{what} ... am|is|are ... weakest|worst|slowest|weakness',
     '{what} ... {lose} most',
+    'run or ... stations & problem|issue|worse|weaker|letting|costing|holding|is_it',
+    '^ ... how was|did my last|latest? race go? $',
+    'analyze|analyse|review my last|latest? race $',
     '{what} ... cost me most',
     '^ ... {what} ... weakest|worst|weakness|weak_link|weak_spot $',
     'rank|list|order|sort ... station|segments|weaknesses ... worst|weakest',
