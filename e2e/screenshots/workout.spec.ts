@@ -92,6 +92,7 @@ test('a saved free workout', async ({ page }) => {
   await captureScreen(page, 'workout-free-summary');
   await clickControl(page, 'Save workout');
   await clickControl(page, /Today · Done/);
+  await page.getByText('Workout saved').waitFor({ state: 'hidden' });
   await captureScreen(page, 'session-free-workout');
   await clickControl(page, 'Delete workout');
   await page.evaluate(() => devPhone.services.keyValueStore.setFailure('write'));

@@ -95,16 +95,16 @@ export function getResultSummary({ status, result }: SessionContent, units: Unit
   );
 }
 
-/** Returns "Today", "Tomorrow", the weekday of a later day within a week, or a date. */
+/** Returns "Today", "Tomorrow", the weekday of a later day within a week, or "Mon 18 Jan". */
 export function getDayLabel(date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0 || dayCount === 1) {
     return i18n.t(dayCount === 0 ? 'plan.today' : 'plan.tomorrow');
   }
-  return formatDate(
-    date,
-    dayCount > 0 && dayCount < DAYS_IN_WEEK ? 'weekday' : 'shortWeekdayAndDate',
-  );
+  if (dayCount > 0 && dayCount < DAYS_IN_WEEK) {
+    return formatDate(date, 'weekday');
+  }
+  return `${formatDate(date, 'shortWeekday')} ${formatDate(date, 'dayAndMonth')}`;
 }
 
 /** Returns "Build week 1". */

@@ -97,7 +97,7 @@ describe('Plan', () => {
 
     await pressControl('Next week');
 
-    expect(screen.getByText(/^Mon 18 January/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Mon 18 Jan /)).toBeOnTheScreen();
   });
 
   it.each([
