@@ -20,6 +20,8 @@ interface ActionCardProps {
   subtitle?: string;
   /** Tints the card. Without it the card is gray with a green icon. */
   accent?: Accent;
+  /** Grays the icon and the overline of a card without an accent. */
+  isMuted?: boolean;
   onPress: () => void;
   /** Shows a round play button in place of the chevron. */
   play?: { label: string; onPress: () => void };
@@ -38,11 +40,12 @@ export function ActionCard({
   overline,
   subtitle,
   accent,
+  isMuted,
   onPress,
   play,
   trailing = <ChevronRight size={22} color={colors.secondaryText} />,
 }: ActionCardProps) {
-  const color = accent ?? 'action';
+  const color = accent ?? (isMuted ? 'secondaryText' : 'action');
   const isCompact = useIsCompact();
   return (
     <View style={[styles.card, { backgroundColor: accent ? tints[accent] : colors.card }]}>
@@ -65,7 +68,7 @@ export function ActionCard({
       </Touchable>
       {play && (
         <View style={styles.play}>
-          <IconButton icon={FilledPlay} accent={color} size={48} {...play} />
+          <IconButton icon={FilledPlay} accent={accent ?? 'action'} size={48} {...play} />
         </View>
       )}
     </View>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, withOpacity, type ColorName } from '../theme';
 
-export interface TimelinePart {
+interface TimelinePart {
   /** Any unit; widths are proportional. A part of 0 is not drawn. */
   weight: number;
   color: ColorName;

@@ -7,10 +7,10 @@ import {
   type DecodeFailure,
 } from '../domain/export/exportFile';
 import { encodeRacesCsv } from '../domain/export/racesCsv';
-import { predictForProfile } from '../domain/prediction/predictForProfile';
 import { toLocalDate } from '../domain/time/localDate';
 import { i18n } from '../locales/i18n';
 import { restoreRecords } from '../storage/restoreRecords';
+import { predictForAccess } from './predictForAccess';
 import type { StoreContext } from './StoreContext';
 import type { SubscriptionStore } from './subscriptionStore';
 
@@ -30,13 +30,12 @@ export function createDataExportStore(
 
   function createPrediction() {
     const { profile, races } = records.state.getState();
-    const isPersonal = subscription.state.getState().access.personalPrediction;
-    const today = toLocalDate(clock.now());
+    const { access } = subscription.state.getState();
     return (
       profile && {
         id: services.createId(),
         createdAt: clock.now(),
-        ...predictForProfile({ profile, races, today, isPersonal }),
+        ...predictForAccess({ profile, races, access, nowMs: clock.now() }),
       }
     );
   }

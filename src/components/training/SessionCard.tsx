@@ -57,6 +57,7 @@ export function SessionCard({ session, detail }: SessionCardProps) {
         {...sharedProps}
         overline={overline}
         subtitle={getResultSummary(session, units) ?? mainSet}
+        isMuted={status !== 'done'}
         trailing={STATUS_ICONS[status]}
       />
     );

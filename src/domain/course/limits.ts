@@ -1,6 +1,6 @@
 import type { SegmentKind } from './course';
 
-export const MIN_SEGMENT_SEC = 10;
+const MIN_SEGMENT_SEC = 10;
 export const MAX_SEGMENT_SEC = 30 * 60;
 export const MIN_FINISH_SEC = 40 * 60;
 export const MAX_FINISH_SEC = 4 * 60 * 60;

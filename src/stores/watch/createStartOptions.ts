@@ -1,10 +1,8 @@
 import { buildPacingPlan, getInitialChoices } from '../../domain/pacing/raceSetup';
-import { predictForProfile } from '../../domain/prediction/predictForProfile';
 import type { Profile } from '../../domain/schemas/profile';
 import type { Session } from '../../domain/schemas/session';
 import type { Access } from '../../domain/tiers/access';
 import { formatDuration } from '../../domain/time/formatDuration';
-import { toLocalDate } from '../../domain/time/localDate';
 import { buildComparison } from '../../domain/watch/buildComparison';
 import type { StartOption } from '../../domain/watch/messages';
 import { joinDetails } from '../../locales/format';
@@ -12,6 +10,7 @@ import { i18n } from '../../locales/i18n';
 import { getCategoryLabel } from '../../locales/labels';
 import { getSessionSummary, getSessionTitle } from '../../locales/sessionText';
 import { createRaceSetup, type RaceOptions } from '../liveTimer/createRaceSetup';
+import { predictForAccess } from '../predictForAccess';
 import type { RecordsState } from '../recordsStore';
 import { compileSessionProgram } from '../training/compileSessionProgram';
 import { createSimulationOptions } from '../training/createSimulationOptions';
@@ -33,14 +32,9 @@ function compileRace(options: RaceOptions, { profile, races, access, nowMs }: Wa
 }
 
 /** Returns the untuned plan that Race Setup first offers. */
-function buildDefaultPlan({ profile, races, access, nowMs }: WatchSources) {
-  const today = toLocalDate(nowMs);
-  const { p50Sec } = predictForProfile({
-    profile,
-    races,
-    today,
-    isPersonal: access.personalPrediction,
-  });
+function buildDefaultPlan(sources: WatchSources) {
+  const { profile } = sources;
+  const { p50Sec } = predictForAccess(sources);
   const choices = getInitialChoices({ profile, plan: null, predictedSec: p50Sec });
   return buildPacingPlan(choices, profile.sex, []);
 }
