@@ -6,11 +6,8 @@ import { answerBenchmark } from './answers/benchmarkAnswers';
 import { answerMedical, answerUnknown } from './answers/fixedAnswers';
 import { answerHeartRate, answerRunFatigue, answerTransitions } from './answers/effortAnswers';
 import { answerRaceComparison, answerTrend } from './answers/progressAnswers';
-import {
-  answerSegmentAnalysis,
-  answerStrongestSegments,
-  answerWeakestSegments,
-} from './answers/segmentAnswers';
+import { answerStrongestSegments, answerWeakestSegments } from './answers/rankingAnswers';
+import { answerSegmentAnalysis } from './answers/segmentAnswers';
 import { answerPacing, answerTargetFeasibility } from './answers/targetAnswers';
 import { classifyQuestion, type Classification } from './classifyQuestion';
 import { findBoldPhrases } from './boldPhrases';

@@ -32,5 +32,5 @@ export function Conversation({ title, races }: ConversationProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.margin, paddingTop: spacing.sm },
+  header: { paddingHorizontal: spacing.margin, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

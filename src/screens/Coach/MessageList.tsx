@@ -9,11 +9,11 @@ import { AnswerBubble } from './AnswerBubble';
 import { findOpeningIndex } from './findOpeningIndex';
 import { QuestionBubble } from './QuestionBubble';
 
-const FADE_HEIGHT = spacing.lg;
+const TRANSPARENT = withOpacity('canvas', 0);
 
 function renderMessage({ item }: { item: CoachMessage }) {
   return (
-    <View style={item.role === 'user' ? styles.questionItem : styles.answerItem}>
+    <View style={[styles.item, item.role === 'user' && styles.questionItem]}>
       {item.role === 'user' ? <QuestionBubble message={item} /> : <AnswerBubble message={item} />}
     </View>
   );
@@ -53,22 +53,21 @@ export function MessageList({ messages }: { messages: readonly CoachMessage[] })
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
       />
-      <LinearGradient colors={[colors.canvas, withOpacity('canvas', 0)]} style={styles.fade} />
+      <LinearGradient colors={[colors.canvas, TRANSPARENT]} style={[styles.fade, styles.topFade]} />
+      <LinearGradient
+        colors={[TRANSPARENT, colors.canvas]}
+        style={[styles.fade, styles.bottomFade]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  fade: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
-  // A question that is scrolled to the top of the list stays clear of the fade.
-  questionItem: { paddingHorizontal: spacing.margin, paddingTop: FADE_HEIGHT },
-  answerItem: { paddingHorizontal: spacing.margin, paddingTop: spacing.gap },
+  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topFade: { top: 0, height: spacing.margin },
+  bottomFade: { bottom: 0, height: spacing.gap },
+  // These paddings keep the opening question and the last bubble clear of the fades.
+  item: { paddingHorizontal: spacing.margin, paddingBottom: spacing.gap },
+  questionItem: { paddingTop: spacing.margin },
 });

@@ -27,13 +27,13 @@ export function getSegmentAdvice(segmentIndex: number) {
   return stationCode === null ? RUN_ADVICE : STATION_ADVICE[stationCode];
 }
 
-function getDrill(segmentIndex: number, { goal, units }: CoachSummary): string {
+function describeDrill(segmentIndex: number, { goal, units }: CoachSummary): string {
   const { stationCode } = getCourseSegment(segmentIndex);
   const loadKg = stationCode && getStationLoadKg(stationCode, goal.division, goal.sex);
-  const { drill } = getSegmentAdvice(segmentIndex);
+  const sentence = `Once a week, do ${getSegmentAdvice(segmentIndex).drill}.`;
   return loadKg === null
-    ? drill
-    : drill.replace(
+    ? sentence
+    : sentence.replace(
         '{load}',
         `${Math.round(convertLoad(loadKg, units))}\u00a0${getLoadUnit(units)}`,
       );
@@ -70,16 +70,12 @@ export function suggestTraining(
   const session = summary.upcomingSessions.find(({ type, stationCodes }) =>
     stationCode === null ? type === 'compromised_run' : stationCodes.includes(stationCode),
   );
-  const drill = suggestDrill(segmentIndex, question, summary);
-  return selectNewSuggestion(
-    [
-      ...(session
-        ? [`${describeSession(session, summary)} trains this: ${cue}.`, drill]
-        : [drill, `Next time, ${cue}.`]),
-      `Time yourself on ${name} this week and again in four weeks, to check your progress.`,
-    ],
-    question,
-  );
+  const drill = describeDrill(segmentIndex, summary);
+  const suggestions = session
+    ? [`${describeSession(session, summary)} trains this: ${cue}.`, drill]
+    : [drill, `Next time, ${cue}.`];
+  const retest = `Time yourself on ${name} this week and again in four weeks, to check your progress.`;
+  return selectNewSuggestion([...suggestions, retest], question);
 }
 
 export function suggestDrill(
@@ -89,7 +85,7 @@ export function suggestDrill(
 ): string {
   return isRaceWeek(summary)
     ? suggestTraining(segmentIndex, question, summary)
-    : `Once a week, do ${getDrill(segmentIndex, summary)}.`;
+    : describeDrill(segmentIndex, summary);
 }
 
 export function suggestWeakestStation(question: Question, summary: CoachSummary): string {

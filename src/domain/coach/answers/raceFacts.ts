@@ -18,6 +18,7 @@ const MIN_NOTABLE_LOSS_SEC = 5;
 /** A smaller difference from the typical run fatigue is within the noise between venues. */
 const RUN_FATIGUE_TOLERANCE = 0.02;
 
+export const asksAboutStations = compilePhrase('station|exercise');
 export const asksAboutRuns = compilePhrase('my runs|kms|laps');
 
 /** Returns the first race that has `hasData`, of those that the question names, else of all. */
