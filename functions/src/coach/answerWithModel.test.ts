@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
-
 import { warn } from 'firebase-functions/logger';
 
 import { answerQuestion } from '../../../src/domain/coach/answerQuestion';
