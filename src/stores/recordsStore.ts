@@ -8,7 +8,7 @@ import type { Race } from '../domain/schemas/race';
 import type { Reminder } from '../domain/schemas/reminder';
 import type { Session } from '../domain/schemas/session';
 import type { TrainingPlan } from '../domain/schemas/trainingPlan';
-import type { RecordRepository } from '../storage/recordRepository';
+import type { RecordEntry, RecordRepository } from '../storage/recordRepository';
 
 /** The records that are not deleted. A field keeps its identity until its collection changes. */
 export interface RecordsState {
@@ -25,40 +25,57 @@ export interface RecordsState {
   coachMessages: readonly CoachMessage[];
 }
 
-function compareDates(first: { date: string }, second: { date: string }): number {
-  return Number(first.date > second.date) - Number(first.date < second.date);
+type Comparator<Value> = (first: Value, second: Value) => number;
+
+function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+const compareIds: Comparator<{ id: string }> = (first, second) =>
+  compareStrings(first.id, second.id);
+
+const compareRaces: Comparator<Race> = (first, second) =>
+  compareStrings(second.date, first.date) || second.createdAt - first.createdAt;
+
+const compareSessions: Comparator<Session> = (first, second) =>
+  compareStrings(first.date, second.date);
+
+const compareMessages: Comparator<CoachMessage> = (first, second) =>
+  first.createdAt - second.createdAt;
+
+/** Returns `records` with the entries of `collection` applied, or `records` itself when there are none. */
+function applyEntries<Name extends CollectionName>(
+  records: readonly RecordOf<Name>[],
+  entries: readonly RecordEntry[],
+  collection: Name,
+  compare: Comparator<RecordOf<Name>> = compareIds,
+): readonly RecordOf<Name>[] {
+  const changedRecords = new Map(
+    entries
+      .filter(entry => entry.collection === collection)
+      .map(({ record }) => [record.id, record]),
+  );
+  if (changedRecords.size === 0) {
+    return records;
+  }
+  const savedRecords = [...changedRecords.values()].filter(
+    (record): record is RecordOf<Name> => record.deletedAt === null,
+  );
+  return records
+    .filter(({ id }) => !changedRecords.has(id))
+    .concat(savedRecords)
+    .sort((first, second) => compare(first, second) || compareIds(first, second));
 }
 
 /** Mirrors `repository` as zustand state for screens and other stores. */
 export function createRecordsStore(repository: RecordRepository) {
-  function listRecords<Name extends CollectionName>(collection: Name) {
-    return repository
-      .listEntries(collection)
-      .map(entry => entry.record)
-      .filter((record): record is RecordOf<Name> => record.deletedAt === null);
+  function findRecord<Name extends CollectionName>(collection: Name, id: string) {
+    const record = repository.getEntry(collection, id)?.record;
+    return record?.deletedAt === null ? record : null;
   }
-
-  const readers: Record<CollectionName, () => Partial<RecordsState>> = {
-    profiles: () => ({
-      profile: listRecords('profiles').find(({ id }) => id === PROFILE_ID) ?? null,
-    }),
-    races: () => ({
-      races: listRecords('races').sort(
-        (first, second) => compareDates(second, first) || second.createdAt - first.createdAt,
-      ),
-    }),
-    pacingPlans: () => ({
-      pacingPlan: listRecords('pacingPlans').find(({ id }) => id === PACING_PLAN_ID) ?? null,
-    }),
-    trainingPlans: () => ({ trainingPlans: listRecords('trainingPlans') }),
-    sessions: () => ({ sessions: listRecords('sessions').sort(compareDates) }),
-    reminders: () => ({ reminders: listRecords('reminders') }),
-    coachMessages: () => ({
-      coachMessages: listRecords('coachMessages').sort(
-        (first, second) => first.createdAt - second.createdAt,
-      ),
-    }),
-  };
 
   const state = createStore<RecordsState>(() => ({
     profile: null,
@@ -70,13 +87,22 @@ export function createRecordsStore(repository: RecordRepository) {
     coachMessages: [],
   }));
 
-  repository.subscribe(entries => {
-    const changes: Partial<RecordsState> = {};
-    for (const collection of new Set(entries.map(entry => entry.collection))) {
-      Object.assign(changes, readers[collection]());
-    }
-    state.setState(changes);
-  });
+  repository.subscribe(entries =>
+    state.setState(previous => ({
+      profile: findRecord('profiles', PROFILE_ID),
+      races: applyEntries(previous.races, entries, 'races', compareRaces),
+      pacingPlan: findRecord('pacingPlans', PACING_PLAN_ID),
+      trainingPlans: applyEntries(previous.trainingPlans, entries, 'trainingPlans'),
+      sessions: applyEntries(previous.sessions, entries, 'sessions', compareSessions),
+      reminders: applyEntries(previous.reminders, entries, 'reminders'),
+      coachMessages: applyEntries(
+        previous.coachMessages,
+        entries,
+        'coachMessages',
+        compareMessages,
+      ),
+    })),
+  );
 
   return { state };
 }

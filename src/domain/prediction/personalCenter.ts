@@ -1,7 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit/math';
 
-import type { LocalDate } from '../time/localDate';
+import { countDaysBetween, type LocalDate } from '../time/localDate';
 
 /** A race this much older than the latest one has half its weight. */
 const HALF_LIFE_DAYS = 90;
@@ -33,10 +32,9 @@ export interface PredictorCoefficients {
 
 /** `races` must hold at least one race, in any order. */
 export function summarizeRaceHistory(races: readonly PreviousRace[]): RaceHistory {
-  // Date.parse reads `YYYY-MM-DD` as UTC midnight, so differences are whole days in any time zone.
-  const latestDateMs = Math.max(...races.map(race => Date.parse(race.date)));
+  const latestDate = races.reduce((latest, { date }) => (date > latest ? date : latest), '');
   const samples = races.map(({ date, totalSec }) => {
-    const ageDays = (latestDateMs - Date.parse(date)) / millisecondsInDay;
+    const ageDays = countDaysBetween(date, latestDate);
     return { ageDays, weight: 0.5 ** (ageDays / HALF_LIFE_DAYS), logTime: Math.log(totalSec) };
   });
   const recentSamples = samples.filter(sample => sample.ageDays <= BEST_TIME_WINDOW_DAYS);

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -22,9 +22,9 @@ export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
   return utcDate.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
-/** Negative when `endDate` is before `startDate`. */
+/** Negative when `endDate` is before `startDate`. Both parse as UTC midnight, so days are whole. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */

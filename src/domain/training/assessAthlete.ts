@@ -11,7 +11,7 @@ import { predictForProfile } from '../prediction/predictForProfile';
 import type { Profile } from '../schemas/profile';
 import type { Race } from '../schemas/race';
 import type { Athlete } from '../schemas/trainingPlan';
-import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { addCalendarDays, type LocalDate } from '../time/localDate';
 
 const RECENT_RACE_COUNT = 3;
 const RECENT_RACE_DAYS = 365;
@@ -30,10 +30,11 @@ function predictDurations(profile: Profile, races: readonly Race[], today: Local
  * The target time has no effect. `races` must be newest first.
  */
 export function assessAthlete(profile: Profile, races: readonly Race[], today: LocalDate): Athlete {
+  const earliestDate = addCalendarDays(today, -RECENT_RACE_DAYS);
   // A relay athlete runs on fresh legs, so those runs are not at race pace.
   const recentDurations = races
     .filter(race => race.complete && race.segments.length > 0 && race.division !== 'relay')
-    .filter(race => countDaysBetween(race.date, today) <= RECENT_RACE_DAYS)
+    .filter(race => race.date >= earliestDate)
     .slice(0, RECENT_RACE_COUNT)
     .map(getMeasuredDurations);
   const predictedDurations = predictDurations(profile, races, today);
