@@ -1,8 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildRace } from '../dev/samples/sampleRecords';
 import { seedAthlete } from '../dev/samples/seedAthlete';
-import { advanceClock, createPhone, launchApp, pressControl, renderApp } from '../test/renderApp';
+import { startLiveRace } from '../test/liveRaceSteps';
+import {
+  advanceClock,
+  createPhone,
+  launchApp,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  settleApp,
+} from '../test/renderApp';
 
 const DAY_MS = 24 * 3600 * 1000;
 
@@ -34,3 +44,26 @@ it('reports an unreadable record in Settings', async () => {
   await pressControl('Settings');
   expect(screen.getByText(/One saved item couldn’t be opened/)).toBeOnTheScreen();
 });
+
+async function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settleApp();
+}
+
+if (Platform.OS === 'android') {
+  describe('the hardware back button', () => {
+    it('opens the menu of a race that was resumed at launch', async () => {
+      await relaunchApp(await startLiveRace());
+      await pressHardwareBack();
+      expect(screen.getByRole('heading', { name: 'Clock still running' })).toBeOnTheScreen();
+    });
+
+    it('closes an open sheet before the screen under it', async () => {
+      await renderApp();
+      await pressControl('Settings');
+      await pressControl(/^Units/);
+      await pressHardwareBack();
+      expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    });
+  });
+}

@@ -1,11 +1,14 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Replaces the action of Android's back button while mounted and `isEnabled`. */
 export function useHardwareBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
+  // The last listener added is called first. A screen that opens at launch mounts together with the
+  // navigator, whose effect runs later, so this listener is added one render after the mount.
+  const shouldListen = useDeferredValue(true, false) && isEnabled;
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!shouldListen || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -13,5 +16,5 @@ export function useHardwareBack(onBack: () => void, isEnabled = true): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [shouldListen]);
 }
