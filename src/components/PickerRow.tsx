@@ -18,6 +18,37 @@ interface PickerRowProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/**
+ * Holds the pending value inside the sheet. Props cross the portal one render late, and the native
+ * picker moves back to a `selectedValue` that is out of date.
+ */
+function PickerForm<Value extends string>({
+  title,
+  options,
+  value,
+  onChange,
+}: Omit<PickerRowProps<Value>, 'icon'>) {
+  const { t } = useTranslation();
+  const [pendingValue, setPendingValue] = useState(value);
+  return (
+    <>
+      <Picker
+        accessibilityLabel={title}
+        selectedValue={pendingValue}
+        onValueChange={setPendingValue}
+        dropdownIconColor={colors.text}
+        itemStyle={styles.item}
+        style={styles.picker}
+      >
+        {options.map(option => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+      <Button label={t('common.done')} onPress={() => onChange(pendingValue)} />
+    </>
+  );
+}
+
 /** A list row that opens the platform's picker in a sheet. */
 export function PickerRow<Value extends string>({
   title,
@@ -26,13 +57,11 @@ export function PickerRow<Value extends string>({
   value,
   onChange,
 }: PickerRowProps<Value>) {
-  const { t } = useTranslation();
-  // Null while the sheet is closed.
-  const [pendingValue, setPendingValue] = useState<Value | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
 
-  function confirmValue() {
-    onChange(pendingValue ?? value);
-    setPendingValue(null);
+  function confirmValue(pickedValue: Value) {
+    onChange(pickedValue);
+    setIsOpen(false);
   }
 
   return (
@@ -41,22 +70,10 @@ export function PickerRow<Value extends string>({
         title={title}
         icon={icon}
         value={options.find(option => option.value === value)?.label}
-        onPress={() => setPendingValue(value)}
+        onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={pendingValue !== null} title={title} onClose={() => setPendingValue(null)}>
-        <Picker
-          accessibilityLabel={title}
-          selectedValue={pendingValue ?? value}
-          onValueChange={setPendingValue}
-          dropdownIconColor={colors.text}
-          itemStyle={styles.item}
-          style={styles.picker}
-        >
-          {options.map(option => (
-            <Picker.Item key={option.value} {...option} />
-          ))}
-        </Picker>
-        <Button label={t('common.done')} onPress={confirmValue} />
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <PickerForm title={title} options={options} value={value} onChange={confirmValue} />
       </Sheet>
     </>
   );

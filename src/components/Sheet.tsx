@@ -20,7 +20,10 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Mounted only while open, and outside the screen: pass navigation in as callbacks. */
+  /**
+   * Mounted only while open, and outside the screen: pass navigation in as callbacks. Their props
+   * arrive one render late, so keep the state of a text field or picker inside them.
+   */
   children: ReactNode;
 }
 
@@ -36,36 +39,42 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + spacing.margin }]}
+      {/* A slide ends at the position measured at its start, so it moves a view of constant size. */}
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_MS)}
+        style={styles.frame}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          entering={SlideInDown.duration(ANIMATION_MS)}
-          exiting={SlideOutDown.duration(ANIMATION_MS)}
-          onAccessibilityEscape={onClose}
-          style={styles.panel}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: insets.top + spacing.margin }]}
         >
-          <Row gap="md" style={styles.header}>
-            <Text role="heading" variant="section" fill>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom, spacing.margin) },
-            ]}
+          <View
+            role="dialog"
+            aria-label={title}
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={styles.panel}
           >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+            <Row gap="md" style={styles.header}>
+              <Text role="heading" variant="section" fill>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: Math.max(insets.bottom, spacing.margin) },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }

@@ -20,7 +20,8 @@ export function SheetProvider({ children }: { children: ReactNode }) {
   return (
     <RegisterSheetContext value={registerSheet}>
       <PortalProvider>
-        <View aria-hidden={openSheetCount > 0} style={styles.app}>
+        {/* Without `collapsable`, each change of `aria-hidden` reparents the native screens. */}
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={styles.app}>
           <IsSheetOpenContext value={openSheetCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </PortalProvider>
