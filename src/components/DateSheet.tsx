@@ -69,10 +69,13 @@ function MonthCalendar({
   const today = useToday();
   const [visibleDate, setVisibleDate] = useState(value ?? today);
 
+  function shiftMonth(monthCount: number) {
+    setVisibleDate(toLocalDate(addMonths(parseLocalDate(visibleDate), monthCount)));
+  }
+
   function renderPager(PagerIcon: Icon, label: string, monthCount: number) {
-    const date = toLocalDate(addMonths(parseLocalDate(visibleDate), monthCount));
     return (
-      <Touchable aria-label={label} onPress={() => setVisibleDate(date)} style={styles.cell}>
+      <Touchable aria-label={label} onPress={() => shiftMonth(monthCount)} style={styles.cell}>
         <PagerIcon size={22} color={colors.action} />
       </Touchable>
     );
@@ -95,6 +98,9 @@ function MonthCalendar({
         maxDate={maxDate}
         firstDay={1}
         hideArrows
+        // A screen reader can still trigger the hidden arrows, by a swipe on the weekday row.
+        onPressArrowLeft={() => shiftMonth(-1)}
+        onPressArrowRight={() => shiftMonth(1)}
         disableMonthChange
         renderHeader={() => null}
         dayComponent={Day}

@@ -1,4 +1,5 @@
-import type { StyleProp, TextStyle } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, type StyleProp, type TextStyle } from 'react-native';
 
 import { Text } from './Text';
 
@@ -8,11 +9,18 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, style }: FieldErrorProps) {
+  // A native `Text` is not a live region, so screen readers would miss the error.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="alert" style={style}>
+    <Text role="alert" variant="secondary" color="alert" style={style}>
       {message}
     </Text>
   );

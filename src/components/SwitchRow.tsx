@@ -20,7 +20,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.selected, true: colors.action }}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { readFileSync } from 'node:fs';
 
 import { buildRace, buildRaces } from '../../../dev/samples/sampleRecords';
@@ -32,6 +33,16 @@ it('acceptance 6: blocks the save of a 5 s station with a message', async () => 
   await pressControl('Save race');
   expect(screen.getByText('Enter a time from 0:10 to 30:00.')).toBeOnTheScreen();
   expect((await readStoredRecords(services)).races).toEqual([]);
+});
+
+it('announces a field error to screen readers', async () => {
+  await openLogRace();
+  await pressControl('Only total', 'radio');
+  await typeText('Finish time', '5');
+  await pressControl('Save race');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a time from 40:00 to 4:00:00.',
+  );
 });
 
 it('shows the running total of the typed splits', async () => {
