@@ -141,7 +141,7 @@ export function createWatchStore(
   }
 
   /** The context goes first, so that a receipt from before the launch finds its delivery. */
-  async function catchUp() {
+  async function synchronizeWatch() {
     mirror.refresh();
     state.setState({ status: await watchLink.getStatus().catch((): WatchStatus => 'notPaired') });
     await Promise.all([sendContext(), readInbox()]);
@@ -172,12 +172,12 @@ export function createWatchStore(
         watchLink.onStatusChange(handleStatusChange),
         watchLink.onInboxChange(() => void readInbox()),
         watchLink.onMirror(handleMirror),
-        services.appLifecycle.onForeground(() => void catchUp()),
+        services.appLifecycle.onForeground(() => void synchronizeWatch()),
         records.state.subscribe(scheduleContext),
         subscription.state.subscribe(scheduleContext),
         preferences.state.subscribe(scheduleContext),
       ];
-      void catchUp();
+      void synchronizeWatch();
       return () => {
         isRunning = false;
         subscriptions.forEach(unsubscribe => unsubscribe());

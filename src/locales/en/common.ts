@@ -44,7 +44,7 @@ export const common = {
   raceTypes: { competition: 'Competition', simulation: 'Simulation' },
   defaultRaceNames: { competition: '{{division}} race', simulation: 'Race simulation' },
 
-  segmentKinds: { run: 'Run', transition: 'Transition', station: 'Station' },
+  transition: 'Transition',
   segmentKindTotals: { run: 'Runs', transition: 'Transitions', station: 'Stations' },
   numberedRun: 'Run {{round}}',
   numberedTransition: 'Transition {{round}}',

@@ -56,7 +56,7 @@ function TargetRow({ plan, segment: { index, kind }, columnStyles }: TargetRowPr
         color={isProminent ? 'text' : 'secondaryText'}
         fill
       >
-        {isTransition ? t('common.segmentKinds.transition') : segment}
+        {isTransition ? t('common.transition') : segment}
       </Text>
       <Text
         variant="secondary"

@@ -41,21 +41,21 @@ export function createMirror(clock: Clock) {
   }
 
   function refresh() {
-    const silenceMs =
+    const messageAgeMs =
       lastMessage === null ? 0 : Math.max(0, clock.now() - lastMessage.receivedAtMs);
-    if (lastMessage === null || silenceMs >= EXPIRY_TIMEOUT_MS) {
+    if (lastMessage === null || messageAgeMs >= EXPIRY_TIMEOUT_MS) {
       return close();
     }
-    const isConnectionLost = silenceMs >= CONNECTION_TIMEOUT_MS;
+    const isConnectionLost = messageAgeMs >= CONNECTION_TIMEOUT_MS;
     const activity = advanceActivity(
       lastMessage.activity,
-      Math.min(silenceMs, CONNECTION_TIMEOUT_MS),
+      Math.min(messageAgeMs, CONNECTION_TIMEOUT_MS),
     );
     state.setState({ activity, isConnectionLost });
 
     const delayMs = isConnectionLost
-      ? EXPIRY_TIMEOUT_MS - silenceMs
-      : (getTickDelayMs(activity.timer) ?? CONNECTION_TIMEOUT_MS - silenceMs);
+      ? EXPIRY_TIMEOUT_MS - messageAgeMs
+      : (getTickDelayMs(activity.timer) ?? CONNECTION_TIMEOUT_MS - messageAgeMs);
     cancelTimeout?.();
     cancelTimeout = clock.setTimeout(refresh, delayMs);
   }
