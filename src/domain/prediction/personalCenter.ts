@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { countDaysBetween, type LocalDate } from '../time/localDate';
@@ -6,6 +7,8 @@ import { countDaysBetween, type LocalDate } from '../time/localDate';
 const HALF_LIFE_DAYS = 90;
 /** The fitted data spans 20 months and says nothing about a best time older than that. */
 const BEST_TIME_WINDOW_DAYS = 600;
+/** A best time that this many later races have not matched no longer shows current form. */
+const BEST_TIME_RACE_COUNT = 3;
 
 export interface PreviousRace {
   date: LocalDate;
@@ -37,7 +40,9 @@ export function summarizeRaceHistory(races: readonly PreviousRace[]): RaceHistor
     const ageDays = countDaysBetween(date, latestDate);
     return { ageDays, weight: 0.5 ** (ageDays / HALF_LIFE_DAYS), logTime: Math.log(totalSec) };
   });
-  const recentSamples = samples.filter(sample => sample.ageDays <= BEST_TIME_WINDOW_DAYS);
+  const recentSamples = sortBy(samples, ['ageDays', 'logTime'])
+    .slice(0, BEST_TIME_RACE_COUNT)
+    .filter(sample => sample.ageDays <= BEST_TIME_WINDOW_DAYS);
   return {
     raceCount: races.length,
     meanLogTime:

@@ -80,6 +80,10 @@ describe('predictFinishTime', () => {
     expect(predictCenterSec(previousRaces)).toBeGreaterThan(5700);
   });
 
+  it('does not expect a best time that the last three races missed to return', () => {
+    expect(predictCenterSec(createRaces([4500, 5400, 5400, 5400]))).toBeGreaterThan(5200);
+  });
+
   it('gives the same center for any order of the races', () => {
     const totalSec = fc.integer({ min: MIN_FINISH_SEC, max: MAX_FINISH_SEC });
     fc.assert(
