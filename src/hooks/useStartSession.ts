@@ -4,7 +4,6 @@ import type { Session } from '../domain/schemas/session';
 import { getResumeRoute } from '../stores/liveTimer/getResumeRoute';
 import { compileSessionProgram } from '../stores/training/compileSessionProgram';
 import { createSimulationOptions } from '../stores/training/createSimulationOptions';
-import { useAccess } from './useAccess';
 import { useProfile, useRecords } from './useRecords';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
@@ -19,20 +18,17 @@ export function useStartSession() {
   const { liveTimer } = useStores();
   const profile = useProfile();
   const races = useRecords(state => state.races);
-  const access = useAccess();
 
   return (session: Session | null): void => {
     const resumeRoute = getResumeRoute(liveTimer.state.getState(), { drafts: [] });
     if (resumeRoute !== null) {
       navigation.navigate(resumeRoute);
     } else if (session?.type === 'race_sim') {
-      liveTimer.startRace(
-        createSimulationOptions(session, { profile, races, access, nowMs: clock.now() }),
-      );
+      liveTimer.startRace(createSimulationOptions(session, { profile, races, nowMs: clock.now() }));
       navigation.navigate('LiveRace');
     } else {
       const program = compileSessionProgram(session, profile, clock.now());
-      liveTimer.prepare({ program, race: null, sessionId: session?.id ?? null });
+      liveTimer.prepareActivity({ program, race: null, sessionId: session?.id ?? null });
       navigation.navigate('LiveWorkout');
     }
   };

@@ -106,7 +106,7 @@ export function createLiveTimerStore(
     }
   }
 
-  function catchUp() {
+  function refreshTimer() {
     dispatch({ type: 'tick' });
     void syncTracking();
     if (state.getState().hasWriteError) {
@@ -115,7 +115,7 @@ export function createLiveTimerStore(
   }
 
   /** Returns false, and changes nothing, while another activity exists. */
-  function prepare(setup: ActivitySetup): boolean {
+  function prepareActivity(setup: ActivitySetup): boolean {
     if (state.getState().activity !== null) {
       return false;
     }
@@ -141,7 +141,7 @@ export function createLiveTimerStore(
 
   function start(): Unsubscribe {
     const subscriptions = [
-      services.appLifecycle.onForeground(catchUp),
+      services.appLifecycle.onForeground(refreshTimer),
       services.heartRateMonitor.subscribe(bpm => dispatch({ type: 'heartRate', bpm })),
       // JavaScript timers stop in the background, so even a dropped fix serves as a tick.
       locationTracker.subscribe(fixes =>
@@ -149,7 +149,7 @@ export function createLiveTimerStore(
       ),
       preferences.state.subscribe(({ isSpeechMuted }) => isSpeechMuted && speaker.stop()),
     ];
-    catchUp();
+    refreshTimer();
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       cancelTick?.();
@@ -158,9 +158,9 @@ export function createLiveTimerStore(
 
   return {
     state,
-    prepare,
+    prepareActivity,
     startRace: (options: RaceOptions) =>
-      prepare(createRaceSetup(options, records.state.getState().profile, clock.now())),
+      prepareActivity(createRaceSetup(options, records.state.getState().profile, clock.now())),
     startClock,
     /** `atMs` is the time of the first touch. */
     advance: (atMs?: number) => dispatch({ type: 'advance' }, atMs),

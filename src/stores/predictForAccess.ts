@@ -4,7 +4,7 @@ import type { Race } from '../domain/schemas/race';
 import type { Access } from '../domain/tiers/access';
 import { toLocalDate } from '../domain/time/localDate';
 
-export interface PredictionSources {
+interface PredictionSources {
   profile: Profile;
   races: readonly Race[];
   access: Access;

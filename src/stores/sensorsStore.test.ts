@@ -15,7 +15,7 @@ async function startPairedDevice() {
 
 async function startWorkoutWithStrap() {
   const device = await startPairedDevice();
-  device.stores.liveTimer.prepare(createWorkoutSetup(null));
+  device.stores.liveTimer.prepareActivity(createWorkoutSetup(null));
   device.stores.liveTimer.startClock();
   await flushPromises();
   device.services.heartRateMonitor.setHeartRate(150);
@@ -33,7 +33,7 @@ describe('pairing', () => {
     const { stores, services } = await startDevice();
 
     stores.sensors.startPreview();
-    stores.liveTimer.prepare(createWorkoutSetup(null));
+    stores.liveTimer.prepareActivity(createWorkoutSetup(null));
     services.appLifecycle.enterForeground();
     await flushPromises();
 

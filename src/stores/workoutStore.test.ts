@@ -21,7 +21,7 @@ async function startPhone(platform: 'ios' | 'android' = 'ios') {
 
 async function startWorkout(platform?: 'ios' | 'android') {
   const device = await startPhone(platform);
-  device.stores.liveTimer.prepare(createWorkoutSetup());
+  device.stores.liveTimer.prepareActivity(createWorkoutSetup());
   device.stores.liveTimer.startClock();
   await flushPromises();
   return device;

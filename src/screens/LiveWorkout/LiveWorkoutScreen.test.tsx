@@ -21,7 +21,7 @@ async function openRunningWorkout(services = createPhone()) {
   await seedSession(services);
   const device = await startDevice({}, services);
   await device.stores.sensors.setPairedSensor(SAMPLE_SENSOR);
-  device.stores.liveTimer.prepare(createWorkoutSetup());
+  device.stores.liveTimer.prepareActivity(createWorkoutSetup());
   device.stores.liveTimer.startClock();
   await settleApp();
   device.stop();
