@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useRecords } from '../hooks/useRecords';
 import { useStores } from '../hooks/useStores';
@@ -27,7 +28,12 @@ import type { Stores } from '../stores/createStores';
 import { getResumeRoute } from '../stores/liveTimer/getResumeRoute';
 import { colors } from '../theme';
 import type { RootStackParamList } from './routes';
-import { ACTIVITY_OPTIONS, STACK_OPTIONS, TASK_OPTIONS } from './screenOptions';
+import {
+  ACTIVITY_OPTIONS,
+  REDUCED_MOTION_OPTIONS,
+  STACK_OPTIONS,
+  TASK_OPTIONS,
+} from './screenOptions';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -46,6 +52,7 @@ function getInitialState({ liveTimer, raceDraft }: Stores): InitialState | undef
 export function RootNavigator() {
   const stores = useStores();
   const hasProfile = useRecords(state => state.profile !== null);
+  const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : {};
   const [initialState] = useState(() => getInitialState(stores));
 
   return (
@@ -54,7 +61,7 @@ export function RootNavigator() {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, ...motionOptions }}>
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -66,7 +73,7 @@ export function RootNavigator() {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="HeartRateSensor" component={HeartRateSensorScreen} />
             <Stack.Screen name="Legal" component={LegalScreen} />
-            <Stack.Group screenOptions={TASK_OPTIONS}>
+            <Stack.Group screenOptions={{ ...TASK_OPTIONS, ...motionOptions }}>
               <Stack.Screen name="LogRace" component={LogRaceScreen} />
               <Stack.Screen name="FixSplits" component={FixSplitsScreen} />
               <Stack.Screen name="ShareRace" component={ShareRaceScreen} />

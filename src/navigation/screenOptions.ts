@@ -14,6 +14,9 @@ export const TASK_OPTIONS: StackNavigationOptions = {
   gestureEnabled: false,
 };
 
+/** Merged over the other options under Reduce Motion, which the stack does not read itself. */
+export const REDUCED_MOTION_OPTIONS: StackNavigationOptions = { animation: 'fade' };
+
 /** A running or unsaved activity, which a stray swipe must not leave. */
 export const ACTIVITY_OPTIONS: StackNavigationOptions = {
   animation: 'fade',
