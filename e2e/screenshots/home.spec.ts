@@ -60,3 +60,16 @@ test('A failed read at launch', async ({ page }) => {
   });
   await captureScreen(page, 'load-failure');
 });
+
+test('A render error', async ({ page }) => {
+  await openApp(page, 'free');
+  page.removeAllListeners('console');
+  page.removeAllListeners('pageerror');
+  // An invalid time makes every screen that shows today's date throw.
+  await page.evaluate(() => {
+    devPhone.services.clock.now = () => NaN;
+    devPhone.services.appLifecycle.enterForeground();
+  });
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'crash');
+});

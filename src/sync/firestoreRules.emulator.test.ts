@@ -44,13 +44,18 @@ beforeEach(() => {
 
 afterAll(() => environment.cleanup());
 
-function write(client: ClientFirestore, collection: string, data: { id: string }, changes = {}) {
+function writeDocument(
+  client: ClientFirestore,
+  collection: string,
+  data: { id: string },
+  changes = {},
+) {
   return client
     .doc(`users/${uid}/${collection}/${data.id}`)
     .set({ ...data, syncedAt: serverTimestamp(), ...changes });
 }
 
-function list(client: ClientFirestore, collection: string) {
+function listDocuments(client: ClientFirestore, collection: string) {
   return client.collection(`users/${uid}/${collection}`).get();
 }
 
@@ -80,49 +85,52 @@ describe.each(COLLECTION_NAMES)('%s', collection => {
     expect(listFieldPaths(shape).filter(path => !has(record, path))).toEqual([]);
   });
 
-  it('lets the owner write', () => assertSucceeds(write(owner, collection, record)));
+  it('lets the owner write', () => assertSucceeds(writeDocument(owner, collection, record)));
 
-  it('lets the owner read', () => assertSucceeds(list(owner, collection)));
+  it('lets the owner read', () => assertSucceeds(listDocuments(owner, collection)));
 
-  it('lets the owner write a tombstone', () => assertSucceeds(write(owner, collection, tombstone)));
+  it('lets the owner write a tombstone', () =>
+    assertSucceeds(writeDocument(owner, collection, tombstone)));
 
-  it('refuses a write by another user', () => assertFails(write(otherUser, collection, record)));
+  it('refuses a write by another user', () =>
+    assertFails(writeDocument(otherUser, collection, record)));
 
-  it('refuses a read by another user', () => assertFails(list(otherUser, collection)));
+  it('refuses a read by another user', () => assertFails(listDocuments(otherUser, collection)));
 
-  it('refuses a signed-out write', () => assertFails(write(signedOutCaller, collection, record)));
+  it('refuses a signed-out write', () =>
+    assertFails(writeDocument(signedOutCaller, collection, record)));
 
-  it('refuses a signed-out read', () => assertFails(list(signedOutCaller, collection)));
+  it('refuses a signed-out read', () => assertFails(listDocuments(signedOutCaller, collection)));
 
   it.each([{ tier: 'paid' }, { trialEndsAt: updatedAt }, { role: 'admin' }])(
     'refuses the server-only field %j',
-    field => assertFails(write(owner, collection, record, field)),
+    field => assertFails(writeDocument(owner, collection, record, field)),
   );
 
   it('refuses an oversized value in every field', async () => {
     for (const field of schemaFields) {
-      await assertFails(write(owner, collection, record, { [field]: 'x'.repeat(10_000) }));
+      await assertFails(writeDocument(owner, collection, record, { [field]: 'x'.repeat(10_000) }));
     }
   });
 
   it('refuses an older updatedAt over a newer one', async () => {
-    await write(owner, collection, record);
-    await assertFails(write(owner, collection, record, { updatedAt: updatedAt - 1 }));
+    await writeDocument(owner, collection, record);
+    await assertFails(writeDocument(owner, collection, record, { updatedAt: updatedAt - 1 }));
   });
 
   it('accepts a repeated write', async () => {
-    await write(owner, collection, record);
-    await assertSucceeds(write(owner, collection, record));
+    await writeDocument(owner, collection, record);
+    await assertSucceeds(writeDocument(owner, collection, record));
   });
 
   it('refuses a write after account deletion', async () => {
     await markAccountDeleted();
-    await assertFails(write(owner, collection, record));
+    await assertFails(writeDocument(owner, collection, record));
   });
 
   it('refuses a read after account deletion', async () => {
     await markAccountDeleted();
-    await assertFails(list(owner, collection));
+    await assertFails(listDocuments(owner, collection));
   });
 });
 
@@ -131,31 +139,33 @@ describe('every synced document', () => {
   const tombstone = { id: race.id, updatedAt: race.updatedAt, deletedAt: race.updatedAt };
 
   it('refuses a syncedAt that the client chose', () =>
-    assertFails(write(owner, 'races', race, { syncedAt: Timestamp.fromMillis(1) })));
+    assertFails(writeDocument(owner, 'races', race, { syncedAt: Timestamp.fromMillis(1) })));
 
   it('refuses an id that differs from the document id', () =>
-    assertFails(write(owner, 'races', race, { id: 'other' })));
+    assertFails(writeDocument(owner, 'races', race, { id: 'other' })));
 
   it('refuses a tombstone with content', () =>
-    assertFails(write(owner, 'races', tombstone, { tier: 'paid' })));
+    assertFails(writeDocument(owner, 'races', tombstone, { tier: 'paid' })));
 
   it('refuses a list that is too long', () =>
-    assertFails(write(owner, 'races', race, { segments: [...race.segments, {}] })));
+    assertFails(writeDocument(owner, 'races', race, { segments: [...race.segments, {}] })));
 
   it('accepts the longest name in a script of several bytes per character', () =>
-    assertSucceeds(write(owner, 'races', race, { name: '東'.repeat(MAX_RACE_NAME_LENGTH) })));
+    assertSucceeds(
+      writeDocument(owner, 'races', race, { name: '東'.repeat(MAX_RACE_NAME_LENGTH) }),
+    ));
 
   it('refuses a race over a tombstone of equal updatedAt', async () => {
-    await write(owner, 'races', tombstone);
-    await assertFails(write(owner, 'races', race));
+    await writeDocument(owner, 'races', tombstone);
+    await assertFails(writeDocument(owner, 'races', race));
   });
 
   it('refuses the removal of a document', async () => {
-    await write(owner, 'races', race);
+    await writeDocument(owner, 'races', race);
     await assertFails(owner.doc(`users/${uid}/races/${race.id}`).delete());
   });
 
-  it('refuses an unknown collection', () => assertFails(write(owner, 'roles', tombstone)));
+  it('refuses an unknown collection', () => assertFails(writeDocument(owner, 'roles', tombstone)));
 });
 
 describe.each(['users', 'entitlements', 'subscriptions', 'deletedAccounts'])(

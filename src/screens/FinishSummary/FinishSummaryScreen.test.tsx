@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openFinishSummary } from '../../../test/liveRaceSteps';
-import { pressControl, readStoredRecords, relaunchApp, typeText } from '../../../test/renderApp';
+import { buildRace } from '../../../dev/samples/sampleRecords';
+import { openFinishSummary, pressThroughSteps, startLiveRace } from '../../../test/liveRaceSteps';
+import {
+  advanceClock,
+  pressControl,
+  readStoredRecords,
+  relaunchApp,
+  typeText,
+} from '../../../test/renderApp';
 import { ON_TARGET_STEPS_SEC } from '../../../test/timerFixtures';
 
 describe('Finish Summary', () => {
@@ -30,6 +37,22 @@ describe('Finish Summary', () => {
 
     expect(screen.getByText('vs plan')).toBeOnTheScreen();
     expect(screen.getByText('Ski erg')).toBeOnTheScreen();
+  });
+
+  it('compares a timed doubles race with the best of the same team type only', async () => {
+    const services = await startLiveRace({
+      profile: { division: 'doubles', teamType: 'mixed' },
+      races: [
+        buildRace({ division: 'doubles', teamType: 'mixed', totalSec: 5460 }),
+        buildRace({ division: 'doubles', teamType: 'men', totalSec: 4800 }),
+        buildRace({ totalSec: 5000 }),
+      ],
+    });
+
+    await pressThroughSteps(services, ON_TARGET_STEPS_SEC);
+    await advanceClock(services, 6000);
+
+    expect(await screen.findByText('−1:00')).toBeOnTheScreen();
   });
 
   it('saves a race that ended early as incomplete', async () => {

@@ -16,7 +16,7 @@ import { parseDuration } from '../../domain/time/parseDuration';
 import { colors, radii, sizes } from '../../theme';
 import { getLapLabel } from './getLapLabel';
 
-const NUDGES_SEC = [-10, -1, 1, 10];
+const SHIFT_STEPS_SEC = [-10, -1, 1, 10];
 
 /** 1 for the lap before the boundary, which a positive shift lengthens; -1 for the lap after it. */
 type Direction = 1 | -1;
@@ -51,9 +51,9 @@ export function BoundaryEditor({ race, lapIndex, onSubmit }: BoundaryEditorProps
     }
   }
 
-  function nudgeBoundary(nudgeSec: number) {
+  function shiftBoundary(stepSec: number) {
     setEntry(undefined);
-    setShiftSec(clamp(shiftSec + nudgeSec, minimumSec, maximumSec));
+    setShiftSec(clamp(shiftSec + stepSec, minimumSec, maximumSec));
   }
 
   function renderLap(index: number, direction: Direction) {
@@ -88,18 +88,18 @@ export function BoundaryEditor({ race, lapIndex, onSubmit }: BoundaryEditorProps
     <>
       {renderLap(lapIndex, 1)}
       <Row gap="sm">
-        {NUDGES_SEC.map(nudgeSec => {
-          const seconds = Math.abs(nudgeSec);
+        {SHIFT_STEPS_SEC.map(stepSec => {
+          const seconds = Math.abs(stepSec);
           return (
             <Touchable
-              key={nudgeSec}
-              aria-label={t(nudgeSec < 0 ? 'finish.fix.earlier' : 'finish.fix.later', { seconds })}
-              disabled={shiftSec === (nudgeSec < 0 ? minimumSec : maximumSec)}
-              onPress={() => nudgeBoundary(nudgeSec)}
-              style={styles.nudge}
+              key={stepSec}
+              aria-label={t(stepSec < 0 ? 'finish.fix.earlier' : 'finish.fix.later', { seconds })}
+              disabled={shiftSec === (stepSec < 0 ? minimumSec : maximumSec)}
+              onPress={() => shiftBoundary(stepSec)}
+              style={styles.shiftButton}
             >
               <Text variant="secondary" weight="semibold" color="action" isNumeric>
-                {t('finish.fix.shift', { sign: formatSign(nudgeSec), seconds })}
+                {t('finish.fix.shift', { sign: formatSign(stepSec), seconds })}
               </Text>
             </Touchable>
           );
@@ -118,7 +118,7 @@ export function BoundaryEditor({ race, lapIndex, onSubmit }: BoundaryEditorProps
 const styles = StyleSheet.create({
   lap: { minHeight: sizes.touchTarget },
   input: { width: 104, backgroundColor: colors.control },
-  nudge: {
+  shiftButton: {
     flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

@@ -29,7 +29,7 @@ async function openTodaysSession() {
   return services;
 }
 
-async function switchOn(name: string) {
+async function enableSwitch(name: string) {
   fireEvent(screen.getByLabelText(name), 'valueChange', true);
   await settleApp();
 }
@@ -192,7 +192,7 @@ describe('Reminders', () => {
   it('opens the session of a tapped training reminder', async () => {
     const { notifier } = await renderApp(ATHLETE);
     await pressControl('Settings');
-    await switchOn('Training reminder');
+    await enableSwitch('Training reminder');
 
     act(() => notifier.tap(notifier.listScheduled()[0]?.id ?? ''));
     await settleApp();
@@ -223,7 +223,7 @@ describe('Reminders', () => {
     notifier.setPermissionAnswer('denied');
     await pressControl('Settings');
 
-    await switchOn('Training reminder');
+    await enableSwitch('Training reminder');
 
     expect(screen.queryByLabelText(/reminder$/)).toBeNull();
     expect(screen.getByRole('button', { name: /Notifications are off/ })).toBeOnTheScreen();
