@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array';
 import { answerRaceDay, answerTechnique, answerTrainingAdvice } from './answers/adviceAnswers';
 import type { AnswerWriter } from './answers/Answer';
 import { answerBenchmark } from './answers/benchmarkAnswers';
+import { findDirectAnswer } from './answers/findDirectAnswer';
 import { answerMedical, answerUnknown } from './answers/fixedAnswers';
 import { answerHeartRate, answerRunFatigue, answerTransitions } from './answers/effortAnswers';
 import { answerRaceComparison, answerTrend } from './answers/progressAnswers';
@@ -12,7 +13,7 @@ import { answerPacing, answerTargetFeasibility } from './answers/targetAnswers';
 import { classifyQuestion, type Classification } from './classifyQuestion';
 import { findBoldPhrases } from './boldPhrases';
 import type { Intent } from './intents';
-import { findNamedRaces } from './language/findNamedRaces';
+import { findNamedRaces, findUnknownRaceName } from './language/findNamedRaces';
 import { parseQuestion } from './language/parseQuestion';
 import type { CoachAnswer, CoachRequest } from './protocol';
 
@@ -55,6 +56,8 @@ export function answerQuestion(request: CoachRequest): CoachAnswer {
   const classification = classifyRequest(request);
   const namedRaces = findNamedRaces(request.question, summary.races);
   const recentText = request.recentMessages.map(({ text }) => text).join('\n');
+  const unknownRaceName = findUnknownRaceName(request.question, summary.races);
+  const question = { ...classification, namedRaces, unknownRaceName, recentText };
   const {
     finding,
     list = [],
@@ -62,7 +65,7 @@ export function answerQuestion(request: CoachRequest): CoachAnswer {
     keyPhrase,
     bars = [],
     race,
-  } = ANSWER_WRITERS[classification.intent]({ ...classification, namedRaces, recentText }, summary);
+  } = findDirectAnswer(question, summary) ?? ANSWER_WRITERS[question.intent](question, summary);
   const text = compact([compact(finding).join(' '), list.join('\n'), nextStep]).join('\n\n');
   return {
     text,

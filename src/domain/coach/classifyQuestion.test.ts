@@ -5,6 +5,7 @@ import set1 from './evaluation/set1.json';
 import set2 from './evaluation/set2.json';
 import set3 from './evaluation/set3.json';
 import set4 from './evaluation/set4.json';
+import set5 from './evaluation/set5.json';
 import { INTENTS } from './intents';
 import exampleQuestions from './phrases/exampleQuestions.json';
 
@@ -17,7 +18,7 @@ function classifyConversation(firstQuestion: string, followUp: string) {
   return classifyQuestion(followUp, classifyQuestion(firstQuestion));
 }
 
-describe.each(Object.entries({ set1, set2, set3, set4 }))(
+describe.each(Object.entries({ set1, set2, set3, set4, set5 }))(
   'classifyQuestion on %s',
   (_name, entries) => {
     const misses = entries.filter(
@@ -90,7 +91,7 @@ describe('classifyQuestion', () => {
     expect(classifyQuestion(question).targetSec).toBe(targetSec);
   });
 
-  it('reads "two minutes" as a time to gain', () => {
+  it('reads "two minutes" as a requested time reduction', () => {
     expect(classifyQuestion('Where can I find two minutes?').gainSec).toBe(120);
   });
 

@@ -27,6 +27,16 @@ const SEGMENT_INTENTS: readonly Intent[] = [
 const FOLLOW_UP_MATCHERS = FOLLOW_UP_PHRASES.map(compilePhrase);
 const BACK_REFERENCE_MATCHERS = BACK_REFERENCE_PHRASES.map(compilePhrase);
 
+const namesOnlyTime = compilePhrase('^ ok|okay? and|what_about|how_about sub|under? TIME|AMOUNT $');
+const namesTimeForPronoun = compilePhrase('get it|that|them ... TIME|AMOUNT');
+
+/** "What about 2:15?" or "can I get it under 2:15?": a split for the previous segment. */
+function isSplitFollowUp({ stemText }: ParsedQuestion, previous: Classification): boolean {
+  return previous.splitSec === null
+    ? previous.intent === 'segment_analysis' && namesTimeForPronoun(stemText)
+    : namesOnlyTime(stemText) || namesTimeForPronoun(stemText);
+}
+
 /** "And the row?" or "what about 1:25?": the previous question with a new segment or time. */
 function replaceSubject(question: ParsedQuestion, previous: Classification): Classification {
   if (question.segmentIndexes.length > 0) {
@@ -61,6 +71,9 @@ export function classifyQuestion(text: string, previous?: Classification): Class
   const current = { ...question, intent: findIntent(stemText) };
   if (current.intent === 'medical') {
     return current;
+  }
+  if (previous && isSplitFollowUp(question, previous)) {
+    return { ...parseQuestion(text, previous.segmentIndexes), intent: 'target_feasibility' };
   }
   if (previous && shortFollowUp && segmentIndexes.length === 0) {
     return inheritSubject({ ...question, intent: shortFollowUp.intent }, previous);

@@ -19,6 +19,8 @@ import type { RaceSummary } from './summary';
 type Splits = readonly (number | null)[];
 
 const NAMED_TARGET_SEC = 5100;
+const NAMED_SPLIT_SEC = 150;
+const SLED_PUSH = 5;
 const TRACED_QUESTIONS = [
   'Where do I lose the most time?',
   'What am I best at?',
@@ -41,6 +43,10 @@ const TRACED_QUESTIONS = [
   'How do my lunges compare to my age group?',
   'How do I improve my running?',
   'Sled pull technique?',
+  'Can I get my sled push under 2:30?',
+  'What is my PB?',
+  'What is my best row?',
+  'What was my last race time?',
   'What should I eat before the race?',
 ];
 
@@ -135,6 +141,8 @@ function listTraceableFigures({ summary }: CoachRequest): Set<string> {
       sum(selectValues(splits, listSegmentIndexes('transition'))),
     ]),
     ...pacesSec,
+    NAMED_SPLIT_SEC,
+    ...races.map(race => NAMED_SPLIT_SEC - (race.durationsSec[SLED_PUSH] ?? 0)),
     ...races.flatMap(race => [
       race.totalSec,
       ...races.map(other => race.totalSec - other.totalSec),

@@ -5,6 +5,8 @@ import type { CoachSummary, RaceSummary } from '../summary';
 export interface Question extends Classification {
   /** The races that the question names, newest first. */
   namedRaces: RaceSummary[];
+  /** An event that the question names and the summary does not hold. */
+  unknownRaceName: string | null;
   /** The recent messages, so that an answer can avoid repeating their advice. */
   recentText: string;
 }

@@ -42,7 +42,7 @@ function findTopic(topics: readonly TopicAdvice[], { stemText }: Question) {
   return topics.find(({ phrase }) => compilePhrase(phrase)(stemText));
 }
 
-function describeCountdown(summary: CoachSummary): string | null {
+export function describeCountdown(summary: CoachSummary): string | null {
   const dayCount = countDaysToRace(summary);
   if (dayCount === null) {
     return null;
@@ -80,7 +80,7 @@ function findFocus(question: Question, summary: CoachSummary) {
   return { segmentIndex, evidence, race: evidence ? race : undefined };
 }
 
-function describeSchedule({ upcomingSessions, today }: CoachSummary): string {
+export function describeSchedule({ upcomingSessions, today }: CoachSummary): string {
   const sessions = upcomingSessions
     .slice(0, LISTED_SESSION_COUNT)
     .map(
@@ -117,8 +117,14 @@ export const answerTechnique: AnswerWriter = (question, summary) => {
   }
   const { segmentIndex, evidence, race } = findFocus(question, summary);
   const { technique, cue } = getSegmentAdvice(segmentIndex);
+  const otherCues = question.segmentIndexes
+    .slice(1)
+    .map(index => `On ${getSegmentName(index)}, ${getSegmentAdvice(index).cue}.`);
   return {
-    finding: question.segmentIndexes.length > 0 ? [technique, evidence] : [evidence, technique],
+    finding:
+      question.segmentIndexes.length > 0
+        ? [technique, evidence, ...otherCues]
+        : [evidence, technique],
     keyPhrase: getSegmentKeyPhrase(segmentIndex),
     nextStep: `Next time, ${cue}.`,
     race,

@@ -64,7 +64,7 @@ function getMeanHeartRateBpm(race: RaceSummary, segmentIndexes: readonly number[
   return readingsBpm.length > 0 ? Math.round(mean(readingsBpm)) : null;
 }
 
-function describeZones({ maxHeartRateBpm }: CoachSummary): string {
+export function describeZones({ maxHeartRateBpm }: CoachSummary): string {
   const [, , hardBpm, maximalBpm] = getZoneFloorsBpm(maxHeartRateBpm);
   return `With a maximum of ${maxHeartRateBpm} bpm, zone 4 starts at ${hardBpm} bpm and zone 5 at ${maximalBpm} bpm.`;
 }

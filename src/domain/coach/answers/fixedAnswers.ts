@@ -62,3 +62,17 @@ export function answerUnknown({ stemText }: Question): Answer {
     nextStep: EXAMPLES,
   };
 }
+
+export function answerUnavailable(): Answer {
+  return {
+    finding: [`I can’t answer that from what I have. I can help with ${TOPICS}.`],
+    nextStep: EXAMPLES,
+  };
+}
+
+export function answerUnknownRace(raceName: string): Answer {
+  return {
+    finding: [`I don’t see “${raceName}” among your recent races in this division.`],
+    nextStep: 'Check its name in History, or log it from Home. Then ask me again.',
+  };
+}

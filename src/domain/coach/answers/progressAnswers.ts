@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, uniq } from 'es-toolkit/array';
 
 import { formatDuration } from '../../time/formatDuration';
 import type { CoachSummary, RaceSummary } from '../summary';
@@ -114,7 +114,7 @@ function selectTrendMeasure(
   };
 }
 
-export const answerTrend: AnswerWriter = (question, summary) => {
+function answerOneTrend(question: Question, summary: CoachSummary): Answer {
   const { segmentIndex, scope, getSec, format } = selectTrendMeasure(question, summary);
   const competitions = summary.races.filter(race => !race.isSimulation);
   if (competitions.length < 2) {
@@ -147,4 +147,13 @@ export const answerTrend: AnswerWriter = (question, summary) => {
         : suggestTraining(segmentIndex, question, summary),
     race: latest.race,
   };
+}
+
+export const answerTrend: AnswerWriter = (question, summary) => {
+  const answer = answerOneTrend(question, summary);
+  const otherFindings = question.segmentIndexes
+    .slice(1)
+    .flatMap(index => answerOneTrend({ ...question, segmentIndexes: [index] }, summary).finding);
+  // Without enough races, every segment has the same finding.
+  return { ...answer, finding: uniq([...answer.finding, ...otherFindings]) };
 };

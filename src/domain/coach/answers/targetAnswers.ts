@@ -30,6 +30,7 @@ import {
   joinList,
 } from './wording';
 
+const asksToBeat = compilePhrase('beat');
 const asksAboutPersonalBest = compilePhrase('pb|pr|personal_best');
 
 /** The splits that Race Setup shows for `targetSec`. */
@@ -51,14 +52,18 @@ function findGoalRace(question: Question, summary: CoachSummary): RaceSummary | 
     : undefined;
 }
 
-/** Resolves "five minutes faster" and "can I PB?" against the personal best. */
-function findNamedTargetSec({ targetSec, gainSec, stemText }: Question, { races }: CoachSummary) {
-  const bestSec = races.find(race => race.isPersonalBest)?.totalSec;
-  const isRelative = bestSec !== undefined && (gainSec !== null || asksAboutPersonalBest(stemText));
-  return targetSec ?? (isRelative ? Math.max(bestSec - (gainSec ?? 0), MIN_FINISH_SEC) : null);
+/** Resolves "five minutes faster" and "can I beat it?" against the named race, else the PB. */
+function findNamedTargetSec(question: Question, { races }: CoachSummary) {
+  const { targetSec, gainSec, stemText, namedRaces } = question;
+  const baseSec = (namedRaces[0] ?? races.find(race => race.isPersonalBest))?.totalSec;
+  const asksToBeatRace = namedRaces.length > 0 && asksToBeat(stemText);
+  const isRelative =
+    baseSec !== undefined &&
+    (gainSec !== null || asksToBeatRace || asksAboutPersonalBest(stemText));
+  return targetSec ?? (isRelative ? Math.max(baseSec - (gainSec ?? 0), MIN_FINISH_SEC) : null);
 }
 
-function describePrediction({ goal }: CoachSummary): string {
+export function describePrediction({ goal }: CoachSummary): string {
   const { p10Sec, p50Sec, p90Sec, raceCount } = goal.prediction;
   const range = `between ${formatDuration(p10Sec)} and ${formatDuration(p90Sec)}`;
   return raceCount === 0

@@ -33,7 +33,7 @@ export const SESSION_NAMES: Record<SessionType, string> = {
 
 const SINGLES_NAMES = { male: 'men', female: 'women', mixed: 'athletes' };
 const TEAM_NAMES = { male: 'men’s teams', female: 'women’s teams', mixed: 'mixed teams' };
-const DIVISION_NAMES = { open: 'Open', pro: 'Pro', doubles: 'Doubles', relay: 'Relay' };
+export const DIVISION_NAMES = { open: 'Open', pro: 'Pro', doubles: 'Doubles', relay: 'Relay' };
 
 /** Returns "the sled push", "run 4" or "transition 2". */
 export function getSegmentName(segmentIndex: number): string {
@@ -46,9 +46,13 @@ export function getSegmentKeyPhrase(segmentIndex: number): string {
   return getSegmentName(segmentIndex).replace(/^the /, '');
 }
 
+export function formatDate(date: LocalDate): string {
+  return format(parseLocalDate(date), 'd MMM yyyy');
+}
+
 /** Returns "at Leeds" or, for a race without a name, "on 1 Mar 2026". */
 export function describeOccasion({ name, date }: RaceSummary): string {
-  return name.trim() ? `at ${name.trim()}` : `on ${format(parseLocalDate(date), 'd MMM yyyy')}`;
+  return name.trim() ? `at ${name.trim()}` : `on ${formatDate(date)}`;
 }
 
 function getAthletesName({ cohort }: CoachSummary): string {
@@ -95,9 +99,9 @@ export function formatRunPace(paceSecPerKm: number, units: UnitSystem): string {
 }
 
 /** Returns "0:45 slower than", "0:45 faster than" or "level with". */
-export function describeDelta(deltaSec: number): string {
+export function describeDelta(deltaSec: number, formatDelta = formatDuration): string {
   if (Math.round(deltaSec) === 0) {
     return 'level with';
   }
-  return `${formatDuration(deltaSec)} ${deltaSec > 0 ? 'slower' : 'faster'} than`;
+  return `${formatDelta(Math.abs(deltaSec))} ${deltaSec > 0 ? 'slower' : 'faster'} than`;
 }

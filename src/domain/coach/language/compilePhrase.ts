@@ -55,7 +55,7 @@ export function compileSequence(sequence: string): RegExp {
  * - `{station}`: the alternatives of a word class
  * - `...`: up to four other words
  * - `^` and `$`: the start and the end of the question
- * - `TIME`, `AMOUNT` and `NUMBER`: a finish time, a time to gain, and any other number
+ * - `TIME`, `AMOUNT` and `NUMBER`: a finish time, a shorter duration, and any other number
  * - `first & second`: both sequences, anywhere in the question
  */
 export function compilePhrase(phrase: string): (stemText: string) => boolean {

@@ -29,7 +29,9 @@ const NOT_ANOTHER_UNIT =
 
 /** Longer than this, `h:mm` is more likely a split in minutes and seconds. */
 const MAX_CLOCK_HOURS = 2;
-const MAX_GAIN_SEC = 30 * 60;
+const MAX_AMOUNT_SEC = 30 * 60;
+/** "2:30" and "sub 2": hours for a race, minutes for a station. */
+const AMBIGUOUS_TIME = /(?<![\d:.])[12](?:[:.][0-5]\d(?![:.]?\d| ?h)|$)/;
 
 function parseCount(text = '0'): number {
   return NUMBER_WORDS[text] ?? Number(text);
@@ -49,6 +51,10 @@ const TIME_FORMATS: readonly TimeFormat[] = [
   ['(\\d) ?(?:hours?|hrs?|h) ?(?:and )?([0-5]?\\d)(?: ?(?:minutes?|mins?|m))?', toSeconds],
   [`(?:an|one) hour (?:and )?${COUNT}(?: minutes?| mins?)?`, minutes => toSeconds('1', minutes)],
   [`([1-${MAX_CLOCK_HOURS}])[:.]([0-5]\\d)${NOT_ANOTHER_UNIT}`, toSeconds],
+  [
+    '(\\d{1,2})(?::| ?(?:minutes?|mins?) )([0-5]\\d)(?! ?[ap]m\\b)(?: ?(?:minutes?|mins?|seconds|secs?))?',
+    (minutes, seconds) => toSeconds('0', minutes, seconds),
+  ],
   ['(?:sub|under|break|breaking|crack)[ -]?(?:the |an )?hour', () => 3600],
   [`(?:sub|under|break|breaking|crack)[ -]?(1|2|one|two)(?: ?(?:hours?|hrs?|h)|$)`, toSeconds],
   [`${COUNT}[ -]?(?:minutes?|mins?)`, minutes => toSeconds('0', minutes)],
@@ -69,12 +75,15 @@ const TIME_PATTERNS = TIME_FORMATS.map(([source, getSeconds]) => ({
   getSeconds,
 }));
 
-interface ExtractedTimes {
+export interface ExtractedTimes {
   /** The text with each finish time replaced by `TIME` and each shorter duration by `AMOUNT`. */
   text: string;
   /** The last finish time named: in "I did 1:40, can I do 1:30?" it is the goal. */
   targetSec: number | null;
-  gainSec: number | null;
+  /** The last duration too short to be a finish time. */
+  amountSec: number | null;
+  /** `targetSec` read as minutes and seconds, when its format allows both readings. */
+  ambiguousSplitSec: number | null;
 }
 
 /** Finds times such as "sub 90", "1:25", "1h25" and "two minutes" in lowercase text. */
@@ -87,7 +96,7 @@ export function extractTimes(lowercaseText: string): ExtractedTimes {
         if (isValidFinishTime(durationSec)) {
           return ` TIME${durationSec}_ `;
         }
-        return durationSec > 0 && durationSec <= MAX_GAIN_SEC ? ` AMOUNT${durationSec}_ ` : match;
+        return durationSec > 0 && durationSec <= MAX_AMOUNT_SEC ? ` AMOUNT${durationSec}_ ` : match;
       }),
     lowercaseText,
   );
@@ -97,9 +106,12 @@ export function extractTimes(lowercaseText: string): ExtractedTimes {
     return matches.map(match => Number(match[1])).at(-1) ?? null;
   }
 
+  const targetSec = findLastValue('TIME');
+  const isAmbiguous = targetSec !== null && AMBIGUOUS_TIME.test(lowercaseText);
   return {
     text: markedText.replace(/(TIME|AMOUNT)\d+_/g, '$1'),
-    targetSec: findLastValue('TIME'),
-    gainSec: findLastValue('AMOUNT'),
+    targetSec,
+    amountSec: findLastValue('AMOUNT'),
+    ambiguousSplitSec: isAmbiguous ? targetSec / 60 : null,
   };
 }

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseLocalDate } from '../../time/localDate';
 import type { RaceSummary } from '../summary';
 import { compilePhrase, toStemText } from './compilePhrase';
+import { findSegmentIndexes } from './findSegmentIndexes';
 import { normalizeText, splitWords } from './splitWords';
 
 /** Common in event names and in questions alike, so they identify no race. */
@@ -33,4 +34,24 @@ export function findNamedRaces(question: string, races: readonly RaceSummary[]):
       (race.isPersonalBest && namesPersonalBest(stemText)) ||
       (race === firstRace && namesFirstRace(stemText)),
   );
+}
+
+const PAST_TENSE = /\b(was|were|did)\b/i;
+/** Only a capital letter tells an event from any other word. */
+const EVENT_NAME = /\b(?:at|in) (?:Hyrox |HYROX )?([A-Z][a-z]{2,30})\b/;
+const COURSE_TERM = /^(roxzone|zone|round|station|transitions?|the)$/;
+
+/** Returns "Berlin" for "how was my row in Berlin?" when none of `races` has that name. */
+export function findUnknownRaceName(question: string, races: readonly RaceSummary[]) {
+  const name = EVENT_NAME.exec(question)?.[1];
+  if (name === undefined || !PAST_TENSE.test(question)) {
+    return null;
+  }
+  const word = name.toLowerCase();
+  const isKnown =
+    GENERIC_WORDS.has(word) ||
+    COURSE_TERM.test(word) ||
+    findSegmentIndexes(toStemText([word])).length > 0 ||
+    findNamedRaces(name, races).length > 0;
+  return isKnown ? null : name;
 }

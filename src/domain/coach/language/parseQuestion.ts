@@ -6,15 +6,12 @@ import { listPhraseWords, toStemText } from './compilePhrase';
 import { createSpellingCorrector } from './correctSpelling';
 import { extractTimes } from './extractTimes';
 import { findSegmentIndexes } from './findSegmentIndexes';
+import { interpretTimes, type QuestionTimes } from './interpretTimes';
 import { normalizeText, splitWords } from './splitWords';
 
-export interface ParsedQuestion {
+export interface ParsedQuestion extends QuestionTimes {
   /** The runs and stations that the question names. */
   segmentIndexes: number[];
-  /** A finish time that the question names: "sub 90". */
-  targetSec: number | null;
-  /** A time that the athlete wants to gain: "two minutes". */
-  gainSec: number | null;
   /** The question as spelling-corrected stems, for `compilePhrase` predicates. */
   stemText: string;
 }
@@ -26,8 +23,18 @@ const correctSpelling = createSpellingCorrector(
   [...MEDICAL_PHRASES, ...INTENT_PHRASES, ...Object.values(CONCEPTS)].flatMap(listPhraseWords),
 );
 
-export function parseQuestion(question: string): ParsedQuestion {
-  const { text, ...times } = extractTimes(normalizeText(question.slice(0, MAX_QUESTION_LENGTH)));
-  const stemText = toStemText(splitWords(text).map(correctSpelling));
-  return { ...times, stemText, segmentIndexes: findSegmentIndexes(stemText) };
+/** `defaultSegmentIndexes` applies when `question` names no segment. */
+export function parseQuestion(
+  question: string,
+  defaultSegmentIndexes: number[] = [],
+): ParsedQuestion {
+  const times = extractTimes(normalizeText(question.slice(0, MAX_QUESTION_LENGTH)));
+  const stemText = toStemText(splitWords(times.text).map(correctSpelling));
+  const namedIndexes = findSegmentIndexes(stemText);
+  const segmentIndexes = namedIndexes.length > 0 ? namedIndexes : defaultSegmentIndexes;
+  return {
+    ...interpretTimes(times, stemText, segmentIndexes.length > 0),
+    stemText,
+    segmentIndexes,
+  };
 }

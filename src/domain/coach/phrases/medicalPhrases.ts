@@ -86,6 +86,7 @@ export const MEDICAL_PHRASES = [
   'safe|dangerous to|for ... train|race|run|me',
   'dizzy|dizziness|lightheaded|light_headed|woozy|faint|passed_out|pass_out|blacked_out|went_black|went_dark|went_fuzzy|blackout|collapsed_at|collapsed_after|vertigo|seizure|blurry|blurred|vision|seeing_stars|saw_stars|see_stars|seeing_spots|room_spinning',
   'nausea|nauseous|nauseated|queasy|vomit|puke|threw_up|throw_up|thrown_up|diarrhea|diarrhoea|headache|migraine|nosebleed|dehydrated|dehydration|overheated|heartburn|reflux|constipated|tremor|ringing|hangover|hungover|urine|heatstroke|heat_stroke|heat_exhaustion',
+  'bring|brought up my? breakfast|lunch|dinner',
   'pee|wee ... dark|brown|cola|blood',
   'wheeze|wheezy|breathless|asthma|inhaler|short_of_breath|shortness_of_breath|trouble_breathing|difficulty_breathing|struggling_to_breathe',
   'retch|gag|spew|barf|hurl|chunder|heave|shits|bloated|indigestion|incontinent|wet_myself|keeled|conked|unconscious|slur|delirious|hallucinate|convulse|paralyzed|paralysed|deaf|tinnitus|welts|sunburn|sunburnt|sunstroke|hypothermia|shivery|bunged|stuffy|snot|sniffly|hoarse|earache|toothache|backache|bellyache|stomachache|abscess|ulcer|cyst|conjunctivitis|clot|dvt|flashing_lights|double_vision|night_sweats|cold_sweats',

@@ -112,6 +112,7 @@ export const targetFeasibility: IntentPhrases = {
     'my ceiling|potential',
     'can|could|will|would i ... TIME',
     'can|could|will i pb|pr',
+    'can|could|will i beat my ... time',
     'what ... time ... capable',
     'i can|could|will ... TIME',
     'can|could|will|would i ... {achieve} ... goal|target|pb|pr|hour',
