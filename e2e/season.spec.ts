@@ -68,7 +68,8 @@ test('an athlete goes through a season, from onboarding to deleting their data',
   });
 
   await test.step('train', async () => {
-    await clickControl(page, /^Start /);
+    await clickControl(page, /^(Today|Tomorrow|\w+day) · /i);
+    await clickControl(page, 'Start on phone');
     await clickControl(page, 'Turn on notifications');
     await clickControl(page, 'Tap to start now');
     await advanceClock(page, 900_000);
@@ -76,6 +77,7 @@ test('an athlete goes through a season, from onboarding to deleting their data',
     await clickControl(page, 'End workout');
     await clickControl(page, 'End workout');
     await clickControl(page, 'Save workout');
+    await clickControl(page, /^Back$/);
   });
 
   await test.step('move the race', async () => {

@@ -1,5 +1,8 @@
 import { test, type Page } from '@playwright/test';
+import { nextMonday } from 'date-fns/nextMonday';
 
+import { SAMPLE_ATHLETES } from '../../dev/samples/sampleAthletes';
+import { toLocalDate } from '../../src/domain/time/localDate';
 import { advanceClock, captureScreen, clickControl, openApp, scrollScreen } from '../preview';
 
 async function pressAdvance(page: Page, delaySec: number) {
@@ -15,13 +18,17 @@ async function openStrapSearch(page: Page) {
 
 test('a planned session from the start to its summary', async ({ page }) => {
   await openApp(page, 'newcomer');
-  // The sample plan has a compromised run on this Monday.
-  await page.evaluate(() => {
-    const { clock } = devPhone.services;
-    clock.setSpeed(0);
-    clock.jump(new Date(2027, 0, 11, 9).getTime() - clock.now());
-    return devPhone.loadSampleAthlete('free');
-  });
+  // The sample plan has a compromised run on a Monday that is 54 days before the race.
+  const monday = nextMonday(Date.now());
+  await page.evaluate(
+    ({ nowMs, athlete }) => {
+      const { clock } = devPhone.services;
+      clock.setSpeed(0);
+      clock.jump(nowMs - clock.now());
+      return devPhone.loadAthlete(athlete);
+    },
+    { nowMs: monday.getTime(), athlete: SAMPLE_ATHLETES.free(toLocalDate(monday)) },
+  );
   await clickControl(page, 'Plan', 'tab');
   await page
     .getByRole('button', { name: /^Start Compromised run/ })
