@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { LargeTitle } from '../../components/LargeTitle';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { AboutSection } from './AboutSection';
@@ -15,8 +14,7 @@ import { UnreadableDataNotice } from './UnreadableDataNotice';
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<NavigationBar />}>
-      <LargeTitle title={t('settings.title')} />
+    <Screen header={<NavigationBar title={t('settings.title')} />}>
       <UnreadableDataNotice />
       <AthleteSection />
       <AccountSection />
