@@ -11,6 +11,7 @@ import {
 import type { SubscriberGuard } from '../billing/SubscriberGuard';
 import { answerWithModel } from './answerWithModel';
 import type { ModelConfig } from './modelSettings';
+import { parseRequest } from '../parseRequest';
 
 const DAILY_QUESTION_LIMIT = 100;
 
@@ -23,16 +24,12 @@ interface CoachAskDependencies {
 const rawSummarySchema = z.object({ summary: z.unknown() });
 
 /** Error messages name fields and limits only: the server repeats none of the athlete's data. */
-function parseRequest(data: unknown): CoachRequest {
+function parseCoachRequest(data: unknown): CoachRequest {
   const rawSummary = rawSummarySchema.safeParse(data).data?.summary ?? null;
   if (Buffer.byteLength(JSON.stringify(rawSummary)) > MAX_SUMMARY_BYTES) {
     throw new HttpsError('invalid-argument', `summary exceeds ${MAX_SUMMARY_BYTES} bytes`);
   }
-  const result = coachRequestSchema.safeParse(data);
-  if (!result.success) {
-    throw new HttpsError('invalid-argument', z.prettifyError(result.error));
-  }
-  return result.data;
+  return parseRequest(coachRequestSchema, data);
 }
 
 /** Returns the `coachAsk` callable. It stores and logs no question, summary or answer. */
@@ -41,7 +38,7 @@ export function createCoachAsk({ guard, modelConfig }: CoachAskDependencies) {
     { secrets: modelConfig?.secretNames ?? [] },
     async request => {
       const subscriber = await guard.requireSubscriber(request);
-      const coachRequest = parseRequest(request.data);
+      const coachRequest = parseCoachRequest(request.data);
       await guard.consumeDailyQuota(subscriber, DAILY_QUESTION_LIMIT);
       const modelSettings = modelConfig?.getSettings();
       return modelSettings

@@ -4,8 +4,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { RaceDraft } from '../../domain/liveRace/raceDraft';
-import { MAX_RACE_NAME_LENGTH, RACE_TYPES } from '../../domain/schemas/race';
+import { MAX_RACE_NAME_LENGTH } from '../../domain/schemas/race';
 import { useStores } from '../../hooks/useStores';
+import { listRaceTypeOptions } from '../../locales/labels';
 
 /** Each change goes into the stored draft, so a kill loses nothing that was typed. */
 export function RaceDetailsForm({ race }: { race: RaceDraft['race'] }) {
@@ -16,7 +17,7 @@ export function RaceDetailsForm({ race }: { race: RaceDraft['race'] }) {
       <SectionHeader title={t('finish.details')} />
       <SegmentedControl
         label={t('common.raceType')}
-        options={RACE_TYPES.map(value => ({ value, label: t(`common.raceTypes.${value}`) }))}
+        options={listRaceTypeOptions()}
         value={race.raceType}
         onChange={raceType => void raceDraft.updateDraft(race.id, { raceType })}
       />
