@@ -1,14 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
-
+import { flushPromises } from './flushPromises';
 import { createSampleRace } from './remoteFixtures';
 import { startDevice } from './startDevice';
 
 export type FakeDevice = Awaited<ReturnType<typeof startDevice>>;
-
-/** The fake backend answers without timers, so one turn of the event loop completes its work. */
-export function waitForBackgroundWork(): Promise<void> {
-  return setImmediate();
-}
 
 /** Returns a guest with the race `berlin`, on the fake backend. */
 export function startGuestDevice(): Promise<FakeDevice> {
@@ -18,7 +12,7 @@ export function startGuestDevice(): Promise<FakeDevice> {
 export async function startSignedInDevice(): Promise<FakeDevice> {
   const device = await startGuestDevice();
   await device.stores.account.signIn();
-  await waitForBackgroundWork();
+  await flushPromises();
   return device;
 }
 

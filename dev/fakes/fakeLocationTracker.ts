@@ -2,16 +2,13 @@ import { METERS_PER_DEGREE } from '../../src/domain/gps/coordinates';
 import type { LocationFix } from '../../src/domain/gps/locationFix';
 import type { Clock } from '../../src/services/Clock';
 import type { LocationTracker } from '../../src/services/LocationTracker';
-import type { PermissionState } from '../../src/services/PermissionState';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { createEmitter } from './emitter';
+import { createFakePermission, type FakePermission } from './fakePermission';
 
 const FIX_INTERVAL_MS = 1000;
 
-interface FakeLocationTracker extends LocationTracker {
-  setPermission(permission: PermissionState): void;
-  /** Sets what the athlete answers to the next permission prompt. */
-  setPermissionAnswer(answer: 'granted' | 'denied'): void;
+interface FakeLocationTracker extends LocationTracker, FakePermission {
   /** Runs north at `paceSecPerKm`, with one fix a second while tracking. Null is indoors: no fix. */
   setPace(paceSecPerKm: number | null): void;
   emitFixes(fixes: readonly LocationFix[]): void;
@@ -20,8 +17,6 @@ interface FakeLocationTracker extends LocationTracker {
 
 export function createFakeLocationTracker(clock: Clock): FakeLocationTracker {
   const { subscribe, emit: emitFixes } = createEmitter<[readonly LocationFix[]]>();
-  let permission: PermissionState = 'granted';
-  let permissionAnswer: PermissionState = 'granted';
   let paceSecPerKm: number | null = null;
   let latitude = 0;
   let lastFixAtMs = 0;
@@ -44,11 +39,7 @@ export function createFakeLocationTracker(clock: Clock): FakeLocationTracker {
   }
 
   return {
-    getPermission: async () => permission,
-    async requestPermission() {
-      permission = permission === 'undetermined' ? permissionAnswer : permission;
-      return permission;
-    },
+    ...createFakePermission('granted'),
     async start() {
       if (cancelInterval === null) {
         lastFixAtMs = clock.now();
@@ -60,12 +51,6 @@ export function createFakeLocationTracker(clock: Clock): FakeLocationTracker {
       cancelInterval = null;
     },
     subscribe,
-    setPermission(value) {
-      permission = value;
-    },
-    setPermissionAnswer(value) {
-      permissionAnswer = value;
-    },
     setPace(value) {
       paceSecPerKm = value;
     },

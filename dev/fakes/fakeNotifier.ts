@@ -1,12 +1,9 @@
 import type { LocalNotification, Notifier } from '../../src/services/Notifier';
-import type { PermissionState } from '../../src/services/PermissionState';
+import { createFakePermission, type FakePermission } from './fakePermission';
 
-interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier, FakePermission {
   /** Earliest first. */
   listScheduled(): LocalNotification[];
-  setPermission(permission: PermissionState): void;
-  /** Sets the answer to the permission prompt. The default is `granted`. */
-  setPermissionAnswer(answer: 'granted' | 'denied'): void;
   /** A tap without a listener is delivered to the first one, as on a cold start. */
   tap(id: string): void;
 }
@@ -14,16 +11,10 @@ interface FakeNotifier extends Notifier {
 export function createFakeNotifier(): FakeNotifier {
   const notifications = new Map<string, LocalNotification>();
   const listeners = new Set<(id: string) => void>();
-  let permission: PermissionState = 'undetermined';
-  let permissionAnswer: PermissionState = 'granted';
   let launchTapId: string | null = null;
 
   return {
-    getPermission: async () => permission,
-    async requestPermission() {
-      permission = permission === 'undetermined' ? permissionAnswer : permission;
-      return permission;
-    },
+    ...createFakePermission(),
     async schedule(notification) {
       notifications.set(notification.id, notification);
     },
@@ -41,12 +32,6 @@ export function createFakeNotifier(): FakeNotifier {
     },
     listScheduled: () =>
       [...notifications.values()].sort((first, second) => first.triggerAt - second.triggerAt),
-    setPermission(state) {
-      permission = state;
-    },
-    setPermissionAnswer(answer) {
-      permissionAnswer = answer;
-    },
     tap(id) {
       launchTapId = listeners.size === 0 ? id : null;
       listeners.forEach(listener => listener(id));

@@ -1,8 +1,8 @@
 import type { PermissionState } from '../../src/services/PermissionState';
 
-/** A permission that starts undetermined and, like the system's, prompts only once. */
-export function createFakePermission() {
-  let permission: PermissionState = 'undetermined';
+/** A permission that prompts only once, like the system's. */
+export function createFakePermission(initialState: PermissionState = 'undetermined') {
+  let permission = initialState;
   let promptAnswer: PermissionState = 'granted';
   return {
     getPermission: async (): Promise<PermissionState> => permission,
@@ -19,3 +19,5 @@ export function createFakePermission() {
     },
   };
 }
+
+export type FakePermission = ReturnType<typeof createFakePermission>;

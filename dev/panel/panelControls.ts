@@ -3,6 +3,7 @@ import { lowerCase, upperFirst } from 'es-toolkit/string';
 import type { PermissionState } from '../../src/services/PermissionState';
 import type { DevPhone } from '../createDevPhone';
 import { APPLE_OUTCOMES, TEST_ACCOUNTS } from '../fakes/fakeAppleSignIn';
+import type { FakePermission } from '../fakes/fakePermission';
 import { SAMPLE_ATHLETES, type SampleAthleteName } from '../samples/sampleAthletes';
 
 export interface PanelControl {
@@ -10,11 +11,6 @@ export interface PanelControl {
   /** The choice that is active at launch. Absent when the choices are one-off actions. */
   initialChoice?: string;
   choices: Record<string, () => unknown>;
-}
-
-interface FakePermission {
-  setPermission(state: PermissionState): void;
-  setPermissionAnswer(answer: 'granted' | 'denied'): void;
 }
 
 function toChoices<Name extends string>(names: readonly Name[], choose: (name: Name) => unknown) {
@@ -75,7 +71,10 @@ function listSimulationControls({ services, restartApp }: DevPhone): PanelContro
 }
 
 function listPermissionControls({ services }: DevPhone): PanelControl[] {
-  const permissions: Record<string, FakePermission> = {
+  const permissions: Record<
+    string,
+    Pick<FakePermission, 'setPermission' | 'setPermissionAnswer'>
+  > = {
     Location: services.locationTracker,
     Notification: services.notifier,
     Bluetooth: services.heartRateMonitor,

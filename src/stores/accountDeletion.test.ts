@@ -1,9 +1,6 @@
+import { flushPromises } from '../../test/flushPromises';
 import { createSampleRace } from '../../test/remoteFixtures';
-import {
-  startSignedInDevice,
-  waitForBackgroundWork,
-  type FakeDevice,
-} from '../../test/signedInDevice';
+import { startSignedInDevice, type FakeDevice } from '../../test/signedInDevice';
 import { i18n } from '../locales/i18n';
 import { BackendError, type BackendErrorCode } from '../services/BackendError';
 import { MAX_DELAY_MS } from '../sync/backoff';
@@ -32,7 +29,7 @@ function failNextCall(code: BackendErrorCode = 'internal') {
 
 async function waitForRetry() {
   device.services.clock.advance(MAX_DELAY_MS);
-  await waitForBackgroundWork();
+  await flushPromises();
 }
 
 it('ends the session on the device', async () => {
@@ -100,7 +97,7 @@ it('finishes a deletion that began offline after a restart and a reconnect', asy
   await device.restart();
 
   device.services.network.setOnline(true);
-  await waitForBackgroundWork();
+  await flushPromises();
 
   expect(getOutcome()).toEqual(DELETED);
 });
@@ -147,11 +144,11 @@ it('retries a failed local wipe after a backoff', async () => {
   const { clock, keyValueStore } = device.services;
   const remove = jest.spyOn(keyValueStore, 'remove').mockRejectedValueOnce(new Error('Disk error'));
   await device.stores.account.deleteAllData();
-  await waitForBackgroundWork();
+  await flushPromises();
   expect(remove).toHaveBeenCalledTimes(1);
 
   clock.advance(MAX_DELAY_MS);
-  await waitForBackgroundWork();
+  await flushPromises();
 
   expect(device.stores.records.state.getState().races).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeKeyValueStore } from '../../dev/fakes/fakeKeyValueStore';
+import { flushPromises } from '../../test/flushPromises';
 import { createSampleRace } from '../../test/remoteFixtures';
 import {
   listBackedUpRaceIds,
   startGuestDevice,
   startSignedInDevice,
-  waitForBackgroundWork,
   type FakeDevice,
 } from '../../test/signedInDevice';
 import { startStores } from '../../test/startDevice';
@@ -26,7 +26,7 @@ describe('a guest', () => {
     appLifecycle.enterForeground();
     await device.restart();
     clock.advance(60 * 60 * 1000);
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(backend.requests).toEqual([]);
   });
@@ -170,7 +170,7 @@ describe('signing in to another account', () => {
     const device = await switchAccount();
 
     await device.stores.account.confirmMerge();
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(await listBackedUpRaceIds(device)).toEqual(['berlin', 'paris']);
   });

@@ -1,6 +1,5 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 import { listBundledBenchmarks } from '../domain/population/benchmarks';
 import { benchmarksRequestSchema } from '../domain/tiers/protocol';

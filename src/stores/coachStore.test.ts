@@ -1,13 +1,10 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildRace } from '../../dev/samples/sampleRecords';
+import { flushPromises } from '../../test/flushPromises';
 import { respondAsCoach } from '../../test/coachFixtures';
 import { startDevice } from '../../test/startDevice';
 import { BackendError, type BackendErrorCode } from '../services/BackendError';
 import { getDeviceValueKey, getRecordKey } from '../storage/storageKeys';
-
-function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
 
 async function startCoach() {
   const device = await startDevice({ races: [buildRace()], isSubscriber: true });

@@ -1,5 +1,5 @@
 import { buildRace } from '../../dev/samples/sampleRecords';
-import { waitForBackgroundWork } from '../../test/signedInDevice';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 
 const RACE_DATE = '2027-01-24';
@@ -10,10 +10,10 @@ async function startWithReminder(kind: 'training' | 'result', raceDate = RACE_DA
   const device = await startDevice();
   await device.stores.training.savePlanSettings({ raceDate, trainingWeekdays: [1, 3] });
   await device.stores.reminders.updateReminder(kind, { enabled: true, time: '18:30' });
-  await waitForBackgroundWork();
+  await flushPromises();
   const { notifier } = device.services;
   const listDays = async () => {
-    await waitForBackgroundWork();
+    await flushPromises();
     return notifier.listScheduled().map(({ triggerAt }) => new Date(triggerAt).getDate());
   };
   return { device, stores: device.stores, services: device.services, notifier, listDays };
@@ -75,7 +75,7 @@ describe('training reminders', () => {
     });
 
     await stores.reminders.updateReminder('training', { enabled: false });
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(await notifier.listScheduledIds()).toEqual(['workout/1']);
   });
@@ -93,7 +93,7 @@ describe('training reminders', () => {
     jest.spyOn(notifier, 'schedule').mockRejectedValue(new Error('refused'));
 
     await stores.reminders.updateReminder('training', { time: '19:00' });
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(stores.reminders.state.getState().hasScheduleError).toBe(true);
   });

@@ -1,9 +1,9 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeVerifyPurchase } from '../../dev/fakes/fakeVerifyPurchase';
 import { seedSubscriber } from '../../dev/samples/subscriber';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice, startStores } from '../../test/startDevice';
 import { BackendError } from '../services/BackendError';
 import { VERIFICATION_RETRY_MS } from './entitlementStore';

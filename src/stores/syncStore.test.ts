@@ -1,8 +1,8 @@
+import { flushPromises } from '../../test/flushPromises';
 import { createSampleRace } from '../../test/remoteFixtures';
 import {
   listBackedUpRaceIds,
   startSignedInDevice,
-  waitForBackgroundWork,
   type FakeDevice,
 } from '../../test/signedInDevice';
 import { BackendError } from '../services/BackendError';
@@ -22,7 +22,7 @@ function getSyncState() {
 
 async function advanceClock(durationMs: number) {
   device.services.clock.advance(durationMs);
-  await waitForBackgroundWork();
+  await flushPromises();
 }
 
 async function saveRaceAndWait(id: string) {
@@ -66,7 +66,7 @@ it('uploads a queue that outlasted a restart when the network returns', async ()
   await device.restart();
 
   device.services.network.setOnline(true);
-  await waitForBackgroundWork();
+  await flushPromises();
 
   expect(await listBackedUpRaceIds(device)).toEqual(['berlin', 'paris']);
 });
@@ -77,7 +77,7 @@ it('pulls when the app returns to the foreground', async () => {
   device.services.backend.server.writeBatch(uid, [{ collection: 'races', record }]);
 
   device.services.appLifecycle.enterForeground();
-  await waitForBackgroundWork();
+  await flushPromises();
 
   expect(device.stores.records.state.getState().races).toContainEqual(record);
 });

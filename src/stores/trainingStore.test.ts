@@ -1,5 +1,5 @@
 import { buildRace } from '../../dev/samples/sampleRecords';
-import { waitForBackgroundWork } from '../../test/signedInDevice';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 import { getItem } from '../domain/getItem';
 import { listMoveOptions } from '../domain/training/moveOptions';
@@ -23,7 +23,7 @@ async function startWithPlan(services?: Device['services']): Promise<Device> {
     raceDate: RACE_DATE,
     trainingWeekdays: [1, 3, 6],
   });
-  await waitForBackgroundWork();
+  await flushPromises();
   return device;
 }
 
@@ -40,7 +40,7 @@ async function updateProfile(
   changes: Parameters<Device['stores']['profile']['updateProfile']>[0],
 ) {
   await device.stores.profile.updateProfile(changes);
-  await waitForBackgroundWork();
+  await flushPromises();
 }
 
 describe('rebuilding', () => {
@@ -78,7 +78,7 @@ describe('rebuilding', () => {
     const previousPace = getPace();
 
     await device.stores.races.saveRace(buildRace({ totalSec: 4000 }));
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(getPace()).toBeLessThan(previousPace - 30);
   });
@@ -89,7 +89,7 @@ describe('rebuilding', () => {
     writtenPairs.length = 0;
 
     await device.restart();
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(writtenPairs.filter(([key]) => /sessions|trainingPlans/.test(key))).toEqual([]);
   });
@@ -98,7 +98,7 @@ describe('rebuilding', () => {
     const device = await startDevice({
       profile: { raceDate: RACE_DATE, trainingWeekdays: [1, 3] },
     });
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(getSessions(device)).toEqual([]);
   });
@@ -107,7 +107,7 @@ describe('rebuilding', () => {
     const device = await startWithPlan();
     await device.stores.profile.updateProfile({ raceDate: '2027-04-18' });
     device.services.keyValueStore.setFailure('write');
-    await waitForBackgroundWork();
+    await flushPromises();
     expect(device.stores.training.state.getState().hasRebuildError).toBe(true);
 
     device.services.keyValueStore.setFailure('none');
@@ -161,7 +161,7 @@ describe('sessions', () => {
     });
 
     await device.stores.training.moveSession(session, getItem(options, 1));
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(getSessions(device).slice(0, 2)).toMatchObject([
       { id: 'session-2027-01-13', date: '2027-01-11' },
@@ -176,7 +176,7 @@ describe('sessions', () => {
     const option = { date: '2027-01-14', swappedSession: null, breaksRecovery: false };
 
     await device.stores.training.moveSession(getItem(getSessions(device), 0), option);
-    await waitForBackgroundWork();
+    await flushPromises();
 
     expect(findSession(device, FIRST_ID)?.date).toBe('2027-01-14');
   });

@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildRace } from '../../dev/samples/sampleRecords';
 import type { Athlete } from '../../dev/samples/seedAthlete';
+import { flushPromises } from '../../test/flushPromises';
 import { startDevice } from '../../test/startDevice';
 import { createFinishedActivity, TEST_PACING_PLAN } from '../../test/timerFixtures';
 import { encodeResult, endWatchActivity, startWatchRace } from '../../test/watchFixtures';
@@ -10,8 +11,6 @@ import { listUpcomingSessions } from '../domain/training/sessionQueries';
 const PLAN = { ...TEST_PACING_PLAN, isTuned: false };
 const TRAINING_ATHLETE: Athlete = { profile: { raceDate: '2027-03-06' }, hasPlan: true };
 const RESULT = encodeResult(createFinishedActivity());
-
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 
 async function startPairedDevice(athlete: Athlete = {}) {
   const services = createFakeServices();

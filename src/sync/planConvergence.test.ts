@@ -4,8 +4,9 @@ import fc from 'fast-check';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeBackend } from '../../dev/fakes/fakeBackend';
 import { createFakeServer, type FakeServer } from '../../dev/fakes/fakeServer';
+import { flushPromises } from '../../test/flushPromises';
 import { createSampleRace } from '../../test/remoteFixtures';
-import { waitForBackgroundWork, type FakeDevice } from '../../test/signedInDevice';
+import { type FakeDevice } from '../../test/signedInDevice';
 import { startDevice } from '../../test/startDevice';
 
 /** Each round syncs both devices. The rebuilds that an edit causes settle within this many. */
@@ -41,14 +42,14 @@ async function startDeviceWithPlan(server: FakeServer, trainingWeekdays: number[
   const device = await startDevice({}, { ...services, backend });
   await device.stores.training.savePlanSettings({ raceDate: '2027-02-07', trainingWeekdays });
   await device.stores.account.signIn();
-  await waitForBackgroundWork();
+  await flushPromises();
   return device;
 }
 
 async function syncRound(devices: FakeDevice[]) {
   for (const { stores } of devices) {
     await stores.account.sync.syncNow();
-    await waitForBackgroundWork();
+    await flushPromises();
   }
 }
 
@@ -62,7 +63,7 @@ it('leaves two devices with equal records and nothing to upload after any plan e
       for (const { isOnPhone, action, variant } of steps) {
         devices.forEach(({ services }) => services.clock.jump(millisecondsInMinute));
         await action(isOnPhone ? phone : tablet, variant);
-        await waitForBackgroundWork();
+        await flushPromises();
       }
       for (let round = 0; round < SETTLING_ROUND_COUNT; round += 1) {
         await syncRound(devices);

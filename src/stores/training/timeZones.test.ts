@@ -1,7 +1,7 @@
 /** @jest-environment <rootDir>/test/timeZoneEnvironment.js */
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
-import { waitForBackgroundWork } from '../../../test/signedInDevice';
+import { flushPromises } from '../../../test/flushPromises';
 import { startDevice } from '../../../test/startDevice';
 
 declare function setTimeZone(timeZone: string): void;
@@ -33,7 +33,7 @@ describe.each([
     await device.stores.training.savePlanSettings({ raceDate, trainingWeekdays: [1, 5, 6, 7] });
     await device.stores.reminders.updateReminder('training', { enabled: true, time: '07:00' });
     await device.stores.reminders.updateReminder('result', { enabled: true, time: '23:30' });
-    await waitForBackgroundWork();
+    await flushPromises();
   });
 
   afterAll(() => device.stop());

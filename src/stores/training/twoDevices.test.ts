@@ -1,17 +1,18 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
-import { waitForBackgroundWork, type FakeDevice } from '../../../test/signedInDevice';
+import { flushPromises } from '../../../test/flushPromises';
+import { type FakeDevice } from '../../../test/signedInDevice';
 import { startDevice } from '../../../test/startDevice';
 
 const DAY_MS = 86_400_000;
 
 async function syncInOrder(...devices: FakeDevice[]) {
   for (const device of devices) {
-    await waitForBackgroundWork();
+    await flushPromises();
     await device.stores.account.sync.syncNow();
   }
-  await waitForBackgroundWork();
+  await flushPromises();
 }
 
 /** Returns two devices of one account that hold the same plan, for a race on 31 January. */
@@ -68,7 +69,7 @@ describe('a plan on two devices', () => {
     await phone.stores.profile.updateProfile({ raceDate: '2027-05-02', trainingWeekdays: [2, 4] });
     tablet.services.clock.jump(60_000);
     await tablet.stores.profile.updateProfile({ raceDate: '2027-02-14' });
-    await waitForBackgroundWork();
+    await flushPromises();
     const expectedDates = getTraining(tablet).sessions.map(({ date }) => date);
 
     await syncInOrder(phone, tablet, tablet, phone, phone, tablet);
